@@ -1,0 +1,9 @@
+export const MAX_SHORT_TEXT_LENGTH = 500;
+export const MAX_LONG_TEXT_LENGTH = 50_000;
+export const MAX_SCANNED_TEXT_LENGTH = 1_000_000;
+export const MAX_AMOUNT = 1_000_000_000;
+export const MAX_DISTANCE_KM = 10_000_000;
+export const MAX_LEAD_DAYS = 30;
+export const MAX_REPEAT_MONTHS = 1200;
+export const BYTES_PER_MEGABYTE = 1_000_000;
+export const MAX_ATTACHMENT_BYTES = 100 * BYTES_PER_MEGABYTE;
