@@ -1,0 +1,4 @@
+/** Decides which features are available. */
+export const Entitlements = [
+  'isUnlocked', // (feature) → boolean
+];
