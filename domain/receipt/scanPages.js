@@ -1,0 +1,67 @@
+import { MAX_SCANNED_TEXT_LENGTH } from '../../constants/limits';
+import { groupBy } from '../collections';
+import { keepTopDistinct } from './confidence';
+import { extractSuggestions } from './extractSuggestions';
+
+/** Pages past this limit are not read. */
+export const MAX_SCANNED_PAGE_COUNT = 10;
+
+const MIN_TEXT_LAYER_LENGTH = 40;
+const MIN_READABLE_CHARACTER_SHARE = 0.5;
+
+// A scanned PDF may carry only a stamp as text, and a font without a Unicode map yields symbols.
+function isUsableTextLayer(boxes) {
+  const text = boxes.map((box) => box.text.replace(/\s/g, '')).join('');
+  const readableCount = text.replace(/[^a-z0-9äöüß]/gi, '').length;
+  return (
+    readableCount >= MIN_TEXT_LAYER_LENGTH &&
+    readableCount >= MIN_READABLE_CHARACTER_SHARE * text.length
+  );
+}
+
+function mergeField(field, suggestions) {
+  if (field !== 'text') {
+    return keepTopDistinct(suggestions.sort((left, right) => right.confidence - left.confidence));
+  }
+  const text = suggestions.map((suggestion) => suggestion.value).join('\n');
+  return [{ ...suggestions[0], value: text.slice(0, MAX_SCANNED_TEXT_LENGTH) }];
+}
+
+// React Native's AbortSignal has neither throwIfAborted nor reason.
+function throwIfAborted(signal) {
+  if (signal?.aborted)
+    throw Object.assign(new Error('The scan was aborted'), { name: 'AbortError' });
+}
+
+/**
+ * Reads a document of one or more pages `{ readTextBoxes?, recognize }`: from the text layer where
+ * a page has a usable one, else by recognition. Rejects with an AbortError once `signal` aborts.
+ */
+export async function scanPages(pages, { today, prefersMonthFirst, signal, onProgress }) {
+  const scannedPages = pages.slice(0, MAX_SCANNED_PAGE_COUNT);
+  const suggestions = [];
+  // Consecutive text layers are extracted together, so that arithmetic works across page breaks.
+  const pendingTextLayers = [];
+  const flushTextLayers = () =>
+    suggestions.push(
+      ...extractSuggestions(pendingTextLayers.splice(0), { today, prefersMonthFirst }),
+    );
+
+  for (const [pageIndex, page] of scannedPages.entries()) {
+    const reportProgress = (fraction) => onProgress?.((pageIndex + fraction) / scannedPages.length);
+    throwIfAborted(signal);
+    const boxes = (await page.readTextBoxes?.()) ?? [];
+    if (isUsableTextLayer(boxes)) {
+      pendingTextLayers.push(boxes);
+    } else {
+      flushTextLayers();
+      suggestions.push(...(await page.recognize({ signal, onProgress: reportProgress })));
+    }
+    reportProgress(1);
+  }
+  throwIfAborted(signal);
+  flushTextLayers();
+  return [...groupBy(suggestions, (suggestion) => suggestion.field)].flatMap(([field, group]) =>
+    mergeField(field, group),
+  );
+}
