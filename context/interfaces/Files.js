@@ -21,5 +21,6 @@ export const Files = [
   'writeTemporaryFile', // (fileName, content, encoding: 'utf8' | 'base64') → uri
   'copyToTemporaryFile', // (uri, fileName) → uri
   'removeTemporaryFile', // (uri). Also takes the results of pickers, Images and Printer.
+  'removeStaleTemporaryFiles', // (). Removes what earlier runs of the app left behind.
   'getFreeBytes', // () → number, or null if unknown
 ];

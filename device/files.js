@@ -1,0 +1,112 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { BYTES_PER_MEGABYTE } from '../constants/limits';
+import { StorageFullError } from '../domain/errors';
+import { requireContainedPath } from '../domain/relativePaths';
+
+const HOUR_MS = 60 * 60 * 1000;
+const TEMPORARY_DIRECTORY = 'Headbadge';
+const LOW_DISK_BYTES = 10 * BYTES_PER_MEGABYTE;
+
+// Cache directory → minimum age of a stale file. Another app may still be reading a shared file,
+// and getPendingResultAsync recovers a picture that was taken before this run.
+const STALE_AGES_MS = {
+  [TEMPORARY_DIRECTORY]: HOUR_MS,
+  DocumentPicker: 0,
+  ImageManipulator: 0,
+  ImagePicker: 24 * HOUR_MS,
+  Print: 0,
+};
+
+// A full disk has no error code. Android names ENOSPC, and iOS gives a localised sentence.
+function isDiskFull(error, byteCount) {
+  const freeBytes = Paths.availableDiskSpace ?? Infinity;
+  return /ENOSPC|No space left/.test(error.message) || freeBytes < byteCount + LOW_DISK_BYTES;
+}
+
+/** Creates the parent directory of `file`, calls `write`, and returns the file's uri. */
+async function runWrite(file, byteCount, write) {
+  try {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await write();
+    return file.uri;
+  } catch (error) {
+    throw isDiskFull(error, byteCount) ? new StorageFullError(file.uri, error) : error;
+  }
+}
+
+const writeFile = (file, content, encoding) =>
+  runWrite(file, content.length, () => file.write(content, { encoding }));
+
+function copyFile(sourceUri, target) {
+  const source = new File(sourceUri);
+  return runWrite(target, source.size ?? 0, () => source.copy(target));
+}
+
+// `size` and `md5` are null, not errors, for a file that cannot be read.
+function readProperty(uri, property) {
+  const value = new File(uri)[property];
+  if (value === null) throw new Error(`Cannot read ${property} of uri "${uri}"`);
+  return value;
+}
+
+function removeEntriesBefore(directory, cutoffTime) {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (entry.info().modificationTime < cutoffTime) entry.delete();
+  }
+}
+
+/** The Files interface on expo-file-system. */
+export function createDeviceFiles() {
+  const { document: documentDirectory, cache: cacheDirectory } = Paths;
+  const launchTime = Date.now();
+  let temporaryFileCount = 0;
+
+  const getFile = (path) => new File(documentDirectory, requireContainedPath(path));
+  const getDirectory = (path) => new Directory(documentDirectory, requireContainedPath(path));
+  const findEntry = (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists);
+
+  // Each file gets its own directory, because the share sheet shows the file's real name.
+  function allocateTemporaryFile(fileName) {
+    temporaryFileCount += 1;
+    const path = `${TEMPORARY_DIRECTORY}/${launchTime}-${temporaryFileCount}/${fileName}`;
+    return new File(cacheDirectory, requireContainedPath(path));
+  }
+
+  return {
+    readText: async (path) => getFile(path).text(),
+    writeText: async (path, text) => writeFile(getFile(path), text, 'utf8'),
+    exists: async (path) => findEntry(path) !== undefined,
+    async listNames(directoryPath) {
+      const directory = getDirectory(directoryPath);
+      // Unlike list(), info() does not construct a native object for each entry.
+      return directory.exists ? directory.info().files : [];
+    },
+    async move(sourcePath, targetPath) {
+      const target = getFile(targetPath);
+      await runWrite(target, 0, () => getFile(sourcePath).move(target));
+    },
+    remove: async (path) => findEntry(path)?.delete(),
+    copyFromUri: async (uri, targetPath) => copyFile(uri, getFile(targetPath)),
+    resolveUri: async (path) => getFile(path).uri,
+
+    getSize: async (uri) => readProperty(uri, 'size'),
+    computeHash: async (uri) => readProperty(uri, 'md5'),
+    readBase64: async (uri) => new File(uri).base64(),
+
+    writeTemporaryFile: async (fileName, content, encoding) =>
+      writeFile(allocateTemporaryFile(fileName), content, encoding),
+    copyToTemporaryFile: async (uri, fileName) => copyFile(uri, allocateTemporaryFile(fileName)),
+    async removeTemporaryFile(uri) {
+      if (!uri.startsWith(cacheDirectory.uri)) return;
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
+    async removeStaleTemporaryFiles() {
+      for (const [name, staleAgeMs] of Object.entries(STALE_AGES_MS)) {
+        removeEntriesBefore(new Directory(cacheDirectory, name), launchTime - staleAgeMs);
+      }
+    },
+    getFreeBytes: async () => Paths.availableDiskSpace,
+  };
+}
