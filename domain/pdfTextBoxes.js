@@ -33,14 +33,23 @@ function convertToBox(textItem, viewport) {
   };
 }
 
+// getTextContent iterates this stream with `for await`, which WebKit on iOS does not support.
+async function readTextItems(pdfjsPage) {
+  const reader = pdfjsPage.streamTextContent().getReader();
+  const textItems = [];
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    textItems.push(...chunk.value.items);
+  }
+  return textItems;
+}
+
 /**
  * Reads the text layer of a pdf.js page as boxes `{ text, x, y, width, height }`, in points from
  * the top left of the page as displayed, so with its rotation applied.
  */
 export async function readPdfTextBoxes(pdfjsPage) {
   const viewport = pdfjsPage.getViewport({ scale: 1 });
-  const { items } = await pdfjsPage.getTextContent();
-  return items
+  return (await readTextItems(pdfjsPage))
     .map((textItem) => convertToBox(textItem, viewport))
     .filter((box) => box.text !== '' && box.width > 0 && box.height > 0);
 }
