@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { BYTES_PER_MEGABYTE } from '../constants/limits';
 import { StorageFullError } from '../domain/errors';
 import { requireContainedPath } from '../domain/relativePaths';
@@ -42,6 +42,30 @@ function copyFile(sourceUri, target) {
   return runWrite(target, source.size ?? 0, () => source.copy(target));
 }
 
+function runWithHandle(file, mode, operation) {
+  const handle = file.open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+// On a full disk, write() with `append` raises an uncatchable exception on iOS, and write() with
+// bytes stops short silently on Android. A handle throws on both.
+function appendBytes(file, bytes) {
+  return runWrite(file, bytes.length, () => {
+    if (!file.exists) file.create();
+    runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  });
+}
+
+const readBytes = async (uri, offset, byteCount) =>
+  runWithHandle(new File(uri), FileMode.ReadOnly, (handle) => {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  });
+
 // `size` and `md5` are null, not errors, for a file that cannot be read.
 function readProperty(uri, property) {
   const value = new File(uri)[property];
@@ -71,6 +95,41 @@ export function createDeviceFiles() {
     temporaryFileCount += 1;
     const path = `${TEMPORARY_DIRECTORY}/${launchTime}-${temporaryFileCount}/${fileName}`;
     return new File(cacheDirectory, requireContainedPath(path));
+  }
+
+  // Expo's TextDecoder is a per-byte JavaScript loop, and atob and btoa only take strings.
+  // Writing a file in one encoding and reading it in another keeps the conversion native.
+  async function convertInScratchFile(write, read) {
+    const file = allocateTemporaryFile('scratch');
+    try {
+      await write(file);
+      return await read(file);
+    } finally {
+      if (file.exists) file.parentDirectory.delete();
+    }
+  }
+
+  const convertBytesToText = (bytes, encoding) =>
+    convertInScratchFile(
+      (file) => appendBytes(file, bytes),
+      (file) => (encoding === 'base64' ? file.base64() : file.text()),
+    );
+
+  function convertTextToBytes(text, encoding) {
+    if (encoding === 'utf8') return new TextEncoder().encode(text);
+    return convertInScratchFile(
+      (file) => writeFile(file, text, encoding),
+      (file) => file.bytes(),
+    );
+  }
+
+  async function openWriter(file) {
+    await writeFile(file, '', 'utf8');
+    return {
+      append: async (content, encoding) =>
+        appendBytes(file, await convertTextToBytes(content, encoding)),
+      close: async () => file.uri,
+    };
   }
 
   return {
@@ -108,5 +167,10 @@ export function createDeviceFiles() {
       }
     },
     getFreeBytes: async () => Paths.availableDiskSpace,
+
+    readBytes,
+    convertBytesToText,
+    openWriter: async (path) => openWriter(getFile(path)),
+    openTemporaryWriter: async (fileName) => openWriter(allocateTemporaryFile(fileName)),
   };
 }

@@ -23,4 +23,11 @@ export const Files = [
   'removeTemporaryFile', // (uri). Also takes the results of pickers, Images and Printer.
   'removeStaleTemporaryFiles', // (). Removes what earlier runs of the app left behind.
   'getFreeBytes', // () → number, or null if unknown
+
+  // For files too large to hold in memory. A writer starts an empty file, and has
+  // append(content, encoding: 'utf8' | 'base64') and close() → uri.
+  'readBytes', // (uri, offset, byteCount) → Uint8Array, shorter at the end of the file
+  'convertBytesToText', // (bytes, encoding: 'utf8' | 'base64') → string
+  'openWriter', // (path) → writer
+  'openTemporaryWriter', // (fileName) → writer
 ];

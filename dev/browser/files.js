@@ -24,6 +24,16 @@ async function computeHash(uri) {
   return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
+function createWriter(saveBlob) {
+  const parts = [];
+  return {
+    async append(content, encoding) {
+      parts.push(await createBlob(content, encoding));
+    },
+    close: async () => saveBlob(new Blob(parts)),
+  };
+}
+
 /** The Files interface on IndexedDB. A key is a path, its value a string or Blob. */
 export function createBrowserFiles(databaseName) {
   const database = createStore(databaseName, 'files');
@@ -61,12 +71,25 @@ export function createBrowserFiles(databaseName) {
     revokeUris(path);
   }
 
+  const writeContent = (path, content) =>
+    changePath(path, (objectStore) => objectStore.put(content, path));
+
+  async function resolveUri(path) {
+    if (urisByPath.has(path)) return urisByPath.get(path);
+    const content = await get(requireContainedPath(path), database);
+    const uri = URL.createObjectURL(new Blob([content], { type: content?.type }));
+    // As on a phone, a missing file has a uri that fails to load.
+    if (content === undefined) URL.revokeObjectURL(uri);
+    urisByPath.set(path, uri);
+    return uri;
+  }
+
   return {
     async readText(path) {
       const content = await readContent(path);
       return typeof content === 'string' ? content : content.text();
     },
-    writeText: (path, text) => changePath(path, (objectStore) => objectStore.put(text, path)),
+    writeText: writeContent,
     exists: async (path) =>
       (await listKeys(requireContainedPath(path))).length > 0 ||
       (await listKeys(getDescendantRange(path))).length > 0,
@@ -90,15 +113,7 @@ export function createBrowserFiles(databaseName) {
       const blob = await fetchBlob(uri);
       await changePath(targetPath, (objectStore) => objectStore.add(blob, targetPath));
     },
-    async resolveUri(path) {
-      if (urisByPath.has(path)) return urisByPath.get(path);
-      const content = await get(requireContainedPath(path), database);
-      const uri = URL.createObjectURL(new Blob([content], { type: content?.type }));
-      // As on a phone, a missing file has a uri that fails to load.
-      if (content === undefined) URL.revokeObjectURL(uri);
-      urisByPath.set(path, uri);
-      return uri;
-    },
+    resolveUri,
 
     getSize: async (uri) => (await fetchBlob(uri)).size,
     computeHash,
@@ -116,5 +131,18 @@ export function createBrowserFiles(databaseName) {
       const { quota, usage } = await navigator.storage.estimate();
       return quota - usage;
     },
+
+    async readBytes(uri, offset, byteCount) {
+      const slice = (await fetchBlob(uri)).slice(offset, offset + byteCount);
+      return new Uint8Array(await slice.arrayBuffer());
+    },
+    convertBytesToText: (bytes, encoding) =>
+      encoding === 'base64' ? encodeBase64(new Blob([bytes])) : new Blob([bytes]).text(),
+    openWriter: async (path) =>
+      createWriter(async (blob) => {
+        await writeContent(path, blob);
+        return resolveUri(path);
+      }),
+    openTemporaryWriter: async () => createWriter(URL.createObjectURL),
   };
 }

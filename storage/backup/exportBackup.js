@@ -1,0 +1,56 @@
+import { ignoreFailure } from '../storeErrors';
+import { BACKUP_FORMAT, BACKUP_VERSION } from './backupSchema';
+import { collectBackupContent } from './collectBackupContent';
+import { assertFreeSpace } from './freeSpace';
+import { trackProgress } from './progress';
+import { CHUNK_BYTES } from './streamBackupFile';
+
+const BASE64_GROWTH = 4 / 3;
+
+/** Returns the JSON of `fields` without its closing brace, so that more fields can follow. */
+const openJsonObject = (fields) => JSON.stringify(fields).slice(0, -1);
+
+async function writeAttachments(files, writer, attachments, advance) {
+  for (const [index, { uri, ...entry }] of attachments.entries()) {
+    const separator = index === 0 ? '' : ',';
+    await writer.append(`${separator}\n${openJsonObject(entry)},"base64":"`, 'utf8');
+    for (let offset = 0; offset < entry.size; offset += CHUNK_BYTES) {
+      const bytes = await files.readBytes(uri, offset, CHUNK_BYTES);
+      await writer.append(await files.convertBytesToText(bytes, 'base64'), 'utf8');
+      advance(bytes.length);
+    }
+    await writer.append('"}', 'utf8');
+  }
+}
+
+/** Streams a backup into a temporary file. Returns `{ uri, missingFileCount }`. */
+export function exportBackup({ store, files }, { settings, fileName }, progressOptions) {
+  // Inside a transaction, no other change can remove a file that is still to be read.
+  return store.runTransaction(async (transaction) => {
+    const { records, attachments, missingFileCount } = await collectBackupContent(
+      transaction,
+      files,
+    );
+    const header = openJsonObject({
+      format: BACKUP_FORMAT,
+      version: BACKUP_VERSION,
+      exportedAt: new Date().toISOString(),
+      ...records,
+      settings,
+    });
+    const attachmentBytes = attachments.reduce((total, { size }) => total + size, 0);
+    await assertFreeSpace(files, header.length + attachmentBytes * BASE64_GROWTH);
+
+    const writer = await files.openTemporaryWriter(fileName);
+    try {
+      await writer.append(`${header},"files":[`, 'utf8');
+      const advance = trackProgress(attachmentBytes, progressOptions);
+      await writeAttachments(files, writer, attachments, advance);
+      await writer.append(']}\n', 'utf8');
+    } catch (error) {
+      await ignoreFailure(writer.close().then(files.removeTemporaryFile));
+      throw error;
+    }
+    return { uri: await writer.close(), missingFileCount };
+  });
+}
