@@ -1,7 +1,7 @@
 export function readBlobAsBase64(blob) {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.slice(reader.result.lastIndexOf(',') + 1));
+    reader.onload = () => resolve(reader.result.split('base64,')[1] ?? '');
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(blob);
   });
