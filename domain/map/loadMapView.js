@@ -1,5 +1,8 @@
 import { getMapUnitsPerKm, getTileKey, projectToMapUnits, TILE_EXTENT } from './projection';
 
+/** Stands for every tile without land, which has no file. */
+export const OPEN_SEA_TILE = { paths: {}, towns: [] };
+
 const NARROWEST_SPAN_KM = 60;
 const WIDEST_SPAN_UNITS = 3 * TILE_EXTENT;
 const WIDENING_FACTOR = 1.5;
