@@ -23,16 +23,21 @@ function isDiskFull(error, byteCount) {
   return /ENOSPC|No space left/.test(error.message) || freeBytes < byteCount + LOW_DISK_BYTES;
 }
 
-/** Creates the parent directory of `file`, calls `write`, and returns the file's uri. */
-async function runWrite(file, byteCount, write) {
+async function detectFullDisk(file, byteCount, operation) {
   try {
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    await write();
-    return file.uri;
+    return await operation();
   } catch (error) {
     throw isDiskFull(error, byteCount) ? new StorageFullError(file.uri, error) : error;
   }
 }
+
+/** Creates the parent directory of `file`, calls `write`, and returns the file's uri. */
+const runWrite = (file, byteCount, write) =>
+  detectFullDisk(file, byteCount, async () => {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await write();
+    return file.uri;
+  });
 
 const writeFile = (file, content, encoding) =>
   runWrite(file, content.length, () => file.write(content, { encoding }));
@@ -53,12 +58,8 @@ function runWithHandle(file, mode, operation) {
 
 // On a full disk, write() with `append` raises an uncatchable exception on iOS, and write() with
 // bytes stops short silently on Android. A handle throws on both.
-function appendBytes(file, bytes) {
-  return runWrite(file, bytes.length, () => {
-    if (!file.exists) file.create();
-    runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
-  });
-}
+const appendBytes = (file, bytes) =>
+  runWithHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
 
 const readBytes = async (uri, offset, byteCount) =>
   runWithHandle(new File(uri), FileMode.ReadOnly, (handle) => {
@@ -83,6 +84,7 @@ function removeEntriesBefore(directory, cutoffTime) {
 /** The Files interface on expo-file-system. */
 export function createDeviceFiles() {
   const { document: documentDirectory, cache: cacheDirectory } = Paths;
+  const scratchFile = new File(cacheDirectory, 'scratch');
   const launchTime = Date.now();
   let temporaryFileCount = 0;
 
@@ -99,35 +101,37 @@ export function createDeviceFiles() {
 
   // Expo's TextDecoder is a per-byte JavaScript loop, and atob and btoa only take strings.
   // Writing a file in one encoding and reading it in another keeps the conversion native.
-  async function convertInScratchFile(write, read) {
-    const file = allocateTemporaryFile('scratch');
-    try {
-      await write(file);
-      return await read(file);
-    } finally {
-      if (file.exists) file.parentDirectory.delete();
-    }
-  }
+  // `convert` is synchronous, so calls cannot overlap on the one file.
+  const convertInScratchFile = (byteCount, convert) =>
+    detectFullDisk(scratchFile, byteCount, () => {
+      try {
+        return convert();
+      } finally {
+        if (scratchFile.exists) scratchFile.delete();
+      }
+    });
 
   const convertBytesToText = (bytes, encoding) =>
-    convertInScratchFile(
-      (file) => appendBytes(file, bytes),
-      (file) => (encoding === 'base64' ? file.base64() : file.text()),
-    );
+    convertInScratchFile(bytes.length, () => {
+      scratchFile.write('');
+      appendBytes(scratchFile, bytes);
+      return encoding === 'base64' ? scratchFile.base64Sync() : scratchFile.textSync();
+    });
 
-  function convertTextToBytes(text, encoding) {
-    if (encoding === 'utf8') return new TextEncoder().encode(text);
-    return convertInScratchFile(
-      (file) => writeFile(file, text, encoding),
-      (file) => file.bytes(),
-    );
-  }
+  const decodeBase64 = (base64) =>
+    convertInScratchFile(base64.length, () => {
+      scratchFile.write(base64, { encoding: 'base64' });
+      return scratchFile.bytesSync();
+    });
 
   async function openWriter(file) {
     await writeFile(file, '', 'utf8');
     return {
-      append: async (content, encoding) =>
-        appendBytes(file, await convertTextToBytes(content, encoding)),
+      async append(content, encoding) {
+        const bytes =
+          encoding === 'base64' ? await decodeBase64(content) : new TextEncoder().encode(content);
+        await detectFullDisk(file, bytes.length, () => appendBytes(file, bytes));
+      },
       close: async () => file.uri,
     };
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { RECORD_TYPES } from '../domain/recordTypes';
 import { archivePaths } from './archiveDamagedStore';
 import {
   listCopyPaths,
@@ -91,15 +92,26 @@ export async function readCurrentManifest(files) {
   return { manifest: previousManifest, hasRecovered: true };
 }
 
+// A table is always written whole, so its first record shows which fields were added since.
+function addMissingFields(type, records) {
+  if (records.length === 0) return records;
+  const { shape } = RECORD_TYPES[type].schema;
+  const missingFields = Object.keys(shape).filter((field) => !(field in records[0]));
+  if (missingFields.length === 0) return records;
+  const defaults = Object.fromEntries(missingFields.map((field) => [field, shape[field].parse()]));
+  return records.map((record) => ({ ...defaults, ...record }));
+}
+
 /** Returns `{ value: records, wasRepaired }`, or null if both copies of the table are damaged. */
 export async function readTable(files, manifest, type) {
   const table = manifest.tables[type];
   if (!table) return { value: [], wasRepaired: false };
-  return readMirroredFile(
+  const result = await readMirroredFile(
     files,
     getTablePath(type, table.generation),
     (records, text) => Array.isArray(records) && text.length === table.textLength,
   );
+  return result && { ...result, value: addMissingFields(type, result.value) };
 }
 
 export const publishManifest = (files, manifest) =>

@@ -9,8 +9,6 @@ import {
   removeUnreferencedFiles,
 } from './unreferencedFiles';
 
-export { archiveDamagedStore } from './archiveDamagedStore';
-
 /** Opens the record store. Rejects with NewerDataError or DamagedDataError and changes nothing. */
 export async function openStore(files) {
   const listeners = new Set();
@@ -57,6 +55,8 @@ export async function openStore(files) {
     subscribe,
     /** True once a damaged file made the store fall back to a mirror or an earlier state. */
     hasRecovered: tables.hasRecovered,
+    /** How many transactions have ever been committed. Loads no records. */
+    getCommitCount: tables.getCommitCount,
     /** Runs `applyChanges(transaction)` after all earlier transactions, all or nothing. */
     runTransaction: (applyChanges) => enqueue(() => executeTransaction(applyChanges)),
     /** Removes orphan attachments and stale temporary files. Call it once, after start-up. */

@@ -82,6 +82,7 @@ export async function openTables(files, onChange) {
   return {
     getAll,
     hasRecovered: () => hasRecovered,
+    getCommitCount: () => (manifest ?? EMPTY_MANIFEST).generation,
     /** Returns the generation to pass to `commit`. */
     beginWrite: () => enqueue(beginWrite),
     commit: (baseGeneration, changes) => enqueue(() => commitChanges(baseGeneration, changes)),

@@ -1,6 +1,7 @@
 import { createStore, get, promisifyRequest } from 'idb-keyval';
 import { StorageFullError } from '../../domain/errors';
 import { requireContainedPath } from '../../domain/relativePaths';
+import { readBlobAsBase64 } from './readBlobAsBase64';
 
 const getDescendantRange = (path) => IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
 const fetchBlob = async (uri) => (await fetch(uri)).blob();
@@ -9,15 +10,6 @@ const createBlob = async (content, encoding) =>
   encoding === 'base64'
     ? fetchBlob(`data:application/octet-stream;base64,${content}`)
     : new Blob([content]);
-
-function encodeBase64(blob) {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.split('base64,')[1] ?? '');
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
 
 async function computeHash(uri) {
   const digest = await crypto.subtle.digest('SHA-256', await (await fetch(uri)).arrayBuffer());
@@ -117,7 +109,7 @@ export function createBrowserFiles(databaseName) {
 
     getSize: async (uri) => (await fetchBlob(uri)).size,
     computeHash,
-    readBase64: async (uri) => encodeBase64(await fetchBlob(uri)),
+    readBase64: async (uri) => readBlobAsBase64(await fetchBlob(uri)),
 
     writeTemporaryFile: async (fileName, content, encoding) =>
       URL.createObjectURL(await createBlob(content, encoding)),
@@ -137,7 +129,7 @@ export function createBrowserFiles(databaseName) {
       return new Uint8Array(await slice.arrayBuffer());
     },
     convertBytesToText: (bytes, encoding) =>
-      encoding === 'base64' ? encodeBase64(new Blob([bytes])) : new Blob([bytes]).text(),
+      encoding === 'base64' ? readBlobAsBase64(new Blob([bytes])) : new Blob([bytes]).text(),
     openWriter: async (path) =>
       createWriter(async (blob) => {
         await writeContent(path, blob);

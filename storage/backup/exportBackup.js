@@ -17,7 +17,7 @@ async function writeAttachments(files, writer, attachments, advance) {
     for (let offset = 0; offset < entry.size; offset += CHUNK_BYTES) {
       const bytes = await files.readBytes(uri, offset, CHUNK_BYTES);
       await writer.append(await files.convertBytesToText(bytes, 'base64'), 'utf8');
-      advance(bytes.length);
+      await advance(bytes.length);
     }
     await writer.append('"}', 'utf8');
   }

@@ -1,9 +1,20 @@
-/** Returns `advance(byteCount)`, which reports whole percent and throws once `signal` aborts. */
+const REPORT_INTERVAL_MS = 100;
+
+/**
+ * Returns an async `advance(byteCount)`, which calls `onProgress(fraction)` at intervals and
+ * throws once `signal` aborts.
+ */
 export function trackProgress(totalBytes, { onProgress, signal } = {}) {
   let doneBytes = 0;
-  return (byteCount) => {
-    if (signal?.aborted) throw new Error('The operation was aborted');
+  let lastReportTime = 0;
+  return async (byteCount) => {
     doneBytes += byteCount;
-    onProgress?.(Math.floor((100 * doneBytes) / totalBytes));
+    if (onProgress && Date.now() - lastReportTime >= REPORT_INTERVAL_MS) {
+      onProgress(doneBytes / totalBytes);
+      // The phone's file calls are synchronous, so only a timer lets rendering and taps through.
+      await new Promise((resolve) => setTimeout(resolve));
+      lastReportTime = Date.now();
+    }
+    if (signal?.aborted) throw new Error('The backup operation was aborted by its signal');
   };
 }

@@ -3,8 +3,9 @@ import { InvalidBackupError } from './backupErrors';
 import { createBackupScanner } from './backupScanner';
 import { trackProgress } from './progress';
 
-// A multiple of 3, so that chunks encode to base64 without padding.
-export const CHUNK_BYTES = 3 * 128 * 1024;
+// A multiple of 3, so that chunks encode to base64 without padding. Larger chunks measured
+// slower and used more memory.
+export const CHUNK_BYTES = 3 * 32 * 1024;
 export const BASE64_GROUP_LENGTH = 4;
 const MAX_CHARACTER_BYTES = 4;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -69,7 +70,7 @@ export async function streamBackupFile(files, uri, onContent, progressOptions) {
       await onContent({ contentIndex, base64: base64.slice(0, endIndex), isLast });
     }
     offset += bytes.length;
-    advance(bytes.length);
+    await advance(bytes.length);
   }
   return scanner.finishOutline();
 }

@@ -81,7 +81,7 @@ export class Directory extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: 'r', Append: 'wa', Truncate: 'wt' };
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 
 class FileHandle {
   isOpen = true;
@@ -89,7 +89,6 @@ class FileHandle {
   constructor({ disk, path }, mode) {
     // iOS cannot open a missing file in any mode.
     const byteCount = disk.readFile(path).length;
-    if (mode === FileMode.Truncate) disk.writeFile(path, Buffer.alloc(0));
     Object.assign(this, { disk, path, mode, offset: mode === FileMode.Append ? byteCount : 0 });
   }
 
@@ -129,11 +128,6 @@ export class File extends Entry {
     return createHash('md5').update(this.disk.readFile(this.path)).digest('hex');
   }
 
-  create() {
-    this.assertMissing();
-    this.write('');
-  }
-
   write(content, { encoding = 'utf8' } = {}) {
     this.disk.writeFile(this.path, Buffer.from(content, encoding));
   }
@@ -143,14 +137,22 @@ export class File extends Entry {
   }
 
   async text() {
-    return this.disk.readFile(this.path).toString('utf8');
+    return this.textSync();
   }
 
   async base64() {
+    return this.base64Sync();
+  }
+
+  textSync() {
+    return this.disk.readFile(this.path).toString('utf8');
+  }
+
+  base64Sync() {
     return this.disk.readFile(this.path).toString('base64');
   }
 
-  async bytes() {
+  bytesSync() {
     return new Uint8Array(this.disk.readFile(this.path));
   }
 
