@@ -10,6 +10,7 @@ const ALLOWED_IMPORTS = {
   services: ['context', 'storage', 'domain', 'constants', 'locales'],
   context: ['storage', 'domain', 'constants', 'locales'],
   device: ['context', 'domain', 'constants'],
+  pages: ['domain', 'constants'],
   storage: ['domain', 'constants'],
   domain: ['constants'],
   constants: [],
@@ -28,7 +29,7 @@ const entryZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'android', 'ios', 'screenshots', '**/generated', '**/.expo']),
+  globalIgnores(['**/build', 'android', 'ios', 'screenshots', '**/generated', '**/.expo']),
   expoConfig,
   prettierConfig,
   {

@@ -30,6 +30,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup.js',
         '<rootDir>/test/support/seedPropertyTests.js',
       ],
+      transform: { '\\.(html|txt|woff2)$': 'jest-expo/src/preset/assetFileTransformer.js' },
       transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`],
     },
   ],

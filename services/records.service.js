@@ -1,0 +1,49 @@
+// The hooks that every resource's service is built from. Read hooks return undefined until the
+// record type has loaded, and update after each commit.
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { getRecordsQueryKey, useStore } from '../context/StoreContext';
+import { groupBy, memoizeByIdentity } from '../domain/collections';
+
+const NO_RECORDS = [];
+
+const indexByBikeId = memoizeByIdentity((records) => groupBy(records, (record) => record.bikeId));
+const indexById = memoizeByIdentity(
+  (records) => new Map(records.map((record) => [record.id, record])),
+);
+
+export const createId = () => randomUUID();
+
+export function useRecords(type, { enabled = true } = {}) {
+  const store = useStore();
+  const { data } = useQuery({
+    queryKey: getRecordsQueryKey(type),
+    queryFn: () => store.getAll(type),
+    enabled,
+    gcTime: Infinity,
+    throwOnError: true,
+  });
+  return data;
+}
+
+export function useBikeRecords(type, bikeId) {
+  const records = useRecords(type);
+  return records && (indexByBikeId(records).get(bikeId) ?? NO_RECORDS);
+}
+
+/** Returns null if `id` is empty or matches no record. */
+export function useRecord(type, id) {
+  const records = useRecords(type, { enabled: Boolean(id) });
+  if (!id) return null;
+  return records && (indexById(records).get(id) ?? null);
+}
+
+/** A mutation that runs `applyChange(transaction, variables)` as one all-or-nothing commit. */
+export function useTransaction(applyChange, mutationOptions) {
+  const store = useStore();
+  return useMutation({
+    mutationFn: (variables) =>
+      store.runTransaction((transaction) => applyChange(transaction, variables)),
+    ...mutationOptions,
+  });
+}
