@@ -13,6 +13,7 @@ export const colors = {
   onAccent: '#000000',
   text: '#FFFFFF',
   textSecondary: '#AAAAAA',
+  placeholder: '#858585',
   line: '#333333',
   neutralTint: 'rgba(255, 255, 255, 0.1)',
   success: '#4CAF50',
@@ -23,12 +24,12 @@ export const colors = {
   paper: '#FFFFFF',
 };
 
-// The foreground and background pairs of pills, notices and dialog icons.
+// The tints of pills, notices and dialog icons. `color` is a key of `colors`.
 export const tones = {
-  accent: { color: colors.accent, backgroundColor: colors.accentTint },
-  danger: { color: colors.danger, backgroundColor: colors.dangerTint },
-  success: { color: colors.success, backgroundColor: colors.successTint },
-  neutral: { color: colors.textSecondary, backgroundColor: colors.neutralTint },
+  accent: { color: 'accent', backgroundColor: colors.accentTint },
+  danger: { color: 'danger', backgroundColor: colors.dangerTint },
+  success: { color: 'success', backgroundColor: colors.successTint },
+  neutral: { color: 'textSecondary', backgroundColor: colors.neutralTint },
 };
 
 export const radii = { control: 10, tile: 12, card: 16, sheet: 28, round: 999 };

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, de, en, registerTranslation } from 'react-native-paper-dates';
+import { spacing } from '../../constants/theme';
+import { useLocale } from '../../context/SettingsContext';
+import { getToday, toCalendarDate, toLocalDate } from '../../domain/dates';
+import { isMonthFirstLocale } from '../../domain/input/parseDate';
+import { Dialog } from '../overlays/Dialog';
+
+registerTranslation('en', en);
+registerTranslation('de', de);
+
+export function CalendarDialog({ title, date, onChange, onDismiss }) {
+  const { t } = useTranslation();
+  const { language, locale } = useLocale();
+
+  function selectDate(calendarDate) {
+    onDismiss();
+    onChange(calendarDate);
+  }
+
+  const actions = [
+    {
+      label: t('common.today'),
+      variant: 'outlined',
+      isCompact: true,
+      onPress: () => selectDate(getToday()),
+    },
+    { label: t('common.cancel'), variant: 'text', onPress: onDismiss },
+  ];
+  return (
+    <Dialog title={title} actions={actions} onDismiss={onDismiss}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale={language}
+          startWeekOnMonday={!isMonthFirstLocale(locale)}
+          date={date ? toLocalDate(date) : undefined}
+          onChange={(selection) => selectDate(toCalendarDate(selection.date))}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { height: 410, marginHorizontal: -spacing.page } });

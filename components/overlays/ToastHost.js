@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Button } from '../controls/Button';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+// Clears the tab bar and a screen's footer button.
+const BOTTOM_OFFSET = 92;
+
+function ToastCard({ icon, color, messageKey, messageValues, action }) {
+  const { t } = useTranslation();
+  const message = t(messageKey, messageValues);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.card, { borderColor: colors[color] }, !action && styles.passive]}>
+      <Icon name={icon} color={color} />
+      <Text role="alert" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button variant="outlined" isCompact label={t(action.labelKey)} onPress={runAction} />
+      )}
+    </View>
+  );
+}
+
+const TOAST_RENDERERS = {
+  success: ({ isVisible, props }) =>
+    isVisible && <ToastCard icon="checkmark-circle" color="success" {...props} />,
+  error: ({ isVisible, props }) =>
+    isVisible && <ToastCard icon="alert-circle" color="danger" {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '90%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    backgroundColor: colors.card,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, minWidth: '40%' },
+});
