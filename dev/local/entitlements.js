@@ -1,0 +1,2 @@
+/** The app sells nothing, so every feature is unlocked. */
+export const createLocalEntitlements = () => ({ isUnlocked: () => true });

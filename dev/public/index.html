@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
+    <link rel="icon" href="/favicon.png" />
+    <title>Headbadge</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      body {
+        background: #2b2b2b;
+      }
+      #root {
+        display: flex;
+        margin: 0 auto;
+        background: #000;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      /* With a mouse, the app keeps a phone's width. */
+      @media (min-width: 600px) and (not (pointer: coarse)) {
+        #root {
+          width: 410px;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

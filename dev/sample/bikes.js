@@ -1,0 +1,68 @@
+export async function seedBikes({ transaction, localize, getDate, getInstant }) {
+  const bikes = [
+    {
+      id: 'commuter',
+      name: localize('Commuter', 'Pendelrad'),
+      kind: 'ebike',
+      brand: 'Gazelle',
+      model: 'Ultimate C380',
+      year: 2024,
+      colour: localize('Mustard yellow', 'Senfgelb'),
+      frameNumber: 'GZ61204733',
+      purchaseDate: getDate(-1030),
+      purchasePrice: 3299,
+      seller: 'Radhaus am Markt',
+      batterySerial: 'PT625-0448-2217',
+      motor: 'Bosch Performance Line',
+      keyNumber: 'AX48213',
+      batteryCapacityWh: 625,
+      keyCount: 2,
+      frameSize: '57 cm',
+      wheelSize: '28″',
+      marks: localize(
+        'Scratch on the left chainstay, brass bell',
+        'Kratzer an der linken Kettenstrebe, Messingklingel',
+      ),
+      lock: localize('Folding lock, 110 cm', 'Faltschloss, 110 cm'),
+      customFields: [{ label: localize('Tyre size', 'Reifengröße'), value: '47-622' }],
+      odometerKm: 4210,
+    },
+    {
+      id: 'gravel',
+      name: 'Gravel',
+      kind: 'bike',
+      brand: 'Canyon',
+      model: 'Grizl 7',
+      year: 2025,
+      colour: localize('Sky blue', 'Himmelblau'),
+      frameNumber: 'R095C21A0418',
+      purchaseDate: getDate(-600),
+      purchasePrice: 1899,
+      frameSize: 'M',
+      odometerKm: 1860,
+    },
+    {
+      id: 'tourer',
+      name: localize('Old tourer', 'Altes Reiserad'),
+      kind: 'bike',
+      brand: 'Koga',
+      model: 'WorldTraveller',
+      year: 2014,
+      colour: localize('Dark green', 'Dunkelgrün'),
+      frameNumber: 'KG1408822',
+      purchaseDate: getDate(-4400),
+      purchasePrice: 1749,
+      status: 'sold',
+      saleDate: getDate(-640),
+      salePrice: 520,
+    },
+  ];
+  for (const [index, bike] of bikes.entries()) {
+    await transaction.put('bikes', {
+      currency: 'EUR',
+      status: 'active',
+      createdAt: getInstant(index - 1030),
+      ...bike,
+    });
+  }
+}

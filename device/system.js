@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+
+export const createDeviceSystem = () => ({
+  openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+});

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/layout/Screen';
+
+export function DocumentsHubScreen() {
+  const { t } = useTranslation();
+  return <Screen isTab title={t('common.tabs.DocumentsHub')} />;
+}

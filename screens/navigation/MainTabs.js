@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/display/Icon';
+import { colors, spacing } from '../../constants/theme';
+import { DocumentsHubScreen } from '../documents/DocumentsHubScreen';
+import { GarageScreen } from '../garage/GarageScreen';
+import { RemindersHubScreen } from '../reminders/RemindersHubScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 60;
+const TAB_ICONS = {
+  Garage: 'bicycle-outline',
+  DocumentsHub: 'documents-outline',
+  RemindersHub: 'notifications-outline',
+  Settings: 'settings-outline',
+};
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    title: t(`common.tabs.${route.name}`),
+    tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
+    tabBarIcon: ({ focused }) => (
+      <Icon name={TAB_ICONS[route.name]} size={24} color={focused ? 'accent' : 'text'} />
+    ),
+    tabBarInactiveTintColor: colors.text,
+    // Four labels cannot grow in one row; the system's own tab bars do not scale either.
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+  });
+
+  return (
+    <Tab.Navigator screenOptions={getScreenOptions}>
+      <Tab.Screen name="Garage" component={GarageScreen} />
+      <Tab.Screen name="DocumentsHub" component={DocumentsHubScreen} />
+      <Tab.Screen name="RemindersHub" component={RemindersHubScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.xs },
+  label: { fontFamily: 'System', fontSize: 12, fontWeight: '400', marginHorizontal: -spacing.xs },
+});

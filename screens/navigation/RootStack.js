@@ -1,0 +1,34 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { colors } from '../../constants/theme';
+import { RecoveryDialog } from '../errors/RecoveryDialog';
+import { stackRoutes } from './stackRoutes';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.tabBar,
+    text: colors.text,
+    border: colors.tabBar,
+    notification: colors.danger,
+  },
+};
+
+export function RootStack() {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {Object.entries(stackRoutes).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      <RecoveryDialog />
+    </NavigationContainer>
+  );
+}
