@@ -14,6 +14,8 @@ export const BACKUP_TYPES = Object.keys(RECORD_TYPES).filter((type) => type !== 
 export const mapBackupTypes = (getValue) =>
   Object.fromEntries(BACKUP_TYPES.map((type) => [type, getValue(type)]));
 
+const VALUE_EXAMPLES = { date: '2026-03-31', datetime: '2026-03-31T09:30:00Z', number: '49.9' };
+
 const fileEntrySchema = z.object({
   id: allowNull(z.string()),
   name: allowNull(z.string()),
@@ -43,9 +45,14 @@ function parseJson(text) {
   }
 }
 
-function classifyIssue({ input, code, origin }) {
-  if (input === undefined) return 'missingValue';
-  return code === 'too_big' && origin === 'string' ? 'valueTooLong' : 'invalidValue';
+function createIssueError(issue) {
+  const path = z.core.toDotPath(issue.path);
+  if (issue.input === undefined) return new InvalidBackupError('missingValue', { path });
+  if (issue.code === 'too_big' && issue.origin === 'string') {
+    return new InvalidBackupError('valueTooLong', { path });
+  }
+  const examples = issue.values?.join(', ') ?? VALUE_EXAMPLES[issue.format ?? issue.expected];
+  return new InvalidBackupError(examples ? 'wrongForm' : 'invalidValue', { path, examples });
 }
 
 /** Parses the outline text from createBackupScanner, or throws its first problem. */
@@ -55,7 +62,6 @@ export function parseOutline(outlineText) {
   if (outline.version > BACKUP_VERSION) throw new InvalidBackupError('newerVersion');
 
   const { data, error } = outlineSchema.safeParse(outline, { reportInput: true });
-  if (!error) return data;
-  const [issue] = error.issues;
-  throw new InvalidBackupError(classifyIssue(issue), { path: z.core.toDotPath(issue.path) });
+  if (error) throw createIssueError(error.issues[0]);
+  return data;
 }
