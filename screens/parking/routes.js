@@ -1,1 +1,3 @@
-export const parkingRoutes = {};
+import { ParkingScreen } from './ParkingScreen';
+
+export const parkingRoutes = { Parking: ParkingScreen };

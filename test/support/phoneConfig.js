@@ -3,12 +3,11 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { XML } from 'expo/config-plugins';
 import packageLock from '../../package-lock.json';
-
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+import { ROOT_DIRECTORY } from '../../scripts/support/directories';
 
 export const runExpoCli = (cliArguments, { cloudScanEndpoint = '' } = {}) =>
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
     stdio: 'pipe',
     env: {
@@ -33,7 +32,7 @@ export const readManifest = async (manifestPath) =>
 export function readLibraryManifests() {
   const manifestPaths = Object.keys(packageLock.packages)
     .map((packagePath) =>
-      path.join(PROJECT_DIRECTORY, packagePath, 'android/src/main/AndroidManifest.xml'),
+      path.join(ROOT_DIRECTORY, packagePath, 'android/src/main/AndroidManifest.xml'),
     )
     .filter(existsSync);
   return Promise.all(manifestPaths.map(readManifest));

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { usePlatform } from '../context/PlatformContext';
+import { getTimestamp } from '../domain/dates';
+import { buildNewSpot } from '../domain/parking/parkingSpot';
+import { useBikeRecords, useTransaction } from './records.service';
+import { showSuccessToast } from './toast.service';
+
+/** Returns null if the bike has no spot. */
+export function useParkingSpot(bikeId) {
+  const spots = useBikeRecords('parking', bikeId);
+  return spots && (spots[0] ?? null);
+}
+
+/** `applyChange` resolves to the spot that it removed, which the toast then offers to restore. */
+function useUndoableChange(applyChange, messageKey) {
+  const restoreSpot = useTransaction((transaction, spot) => transaction.put('parking', spot));
+  return useTransaction(applyChange, {
+    onSuccess(previousSpot) {
+      const undoAction = {
+        labelKey: 'common.undo',
+        onPress: () => restoreSpot.mutate(previousSpot),
+      };
+      showSuccessToast(messageKey, { action: previousSpot ? undoAction : undefined });
+    },
+  });
+}
+
+async function replaceSpot(transaction, { bikeId, fields, startedAt }) {
+  const previousSpot = await transaction.get('parking', bikeId);
+  const savedAt = getTimestamp();
+  await transaction.put(
+    'parking',
+    buildNewSpot({ bikeId, fields, previousSpot, startedAt, savedAt }),
+  );
+  return previousSpot;
+}
+
+async function clearSpot(transaction, bikeId) {
+  const previousSpot = await transaction.get('parking', bikeId);
+  await transaction.remove('parking', bikeId);
+  return previousSpot;
+}
+
+export const useReplaceSpot = () => useUndoableChange(replaceSpot, 'parking.saved');
+
+export const useClearSpot = () => useUndoableChange(clearSpot, 'parking.cleared');
+
+/** Changes the note of the current spot, which keeps its pin and its age. */
+export const useSaveSpotNote = () =>
+  useTransaction((transaction, { bikeId, note }) =>
+    transaction.update('parking', bikeId, { note }),
+  );
+
+/** Takes a bikeId. The fix is saved even if the user has left the screen by the time it arrives. */
+export function useSaveCurrentLocation() {
+  const { location } = usePlatform();
+  const { mutate: saveSpot } = useReplaceSpot();
+  return useMutation({
+    meta: { showsErrorInline: true },
+    async mutationFn(bikeId) {
+      const startedAt = getTimestamp();
+      saveSpot({ bikeId, startedAt, fields: await location.getCurrentFix() });
+    },
+  });
+}
