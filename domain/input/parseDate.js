@@ -46,11 +46,13 @@ export function parseDate(text, locale) {
   if (/^\d{4}$/.test(first)) return toResult(buildDateFromTokens(first, second, third));
 
   const dayFirstDate = buildDateFromTokens(third, second, first);
+  // No locale writes a numeric month first with dots, so "03.25.2026" is a typing error.
+  if (/^\s*\d+\./.test(text)) return toResult(dayFirstDate);
+
   const monthFirstDate = buildDateFromTokens(third, first, second);
   if (!dayFirstDate || !monthFirstDate || dayFirstDate === monthFirstDate) {
     return toResult(dayFirstDate ?? monthFirstDate);
   }
-  // No locale writes the month first with dots.
-  if (text.includes('.') || isDayFirstLocale(locale)) return toResult(dayFirstDate);
+  if (isDayFirstLocale(locale)) return toResult(dayFirstDate);
   return isMonthFirstLocale(locale) ? toResult(monthFirstDate) : { error: 'ambiguousDate' };
 }

@@ -1,0 +1,38 @@
+import { listDossierFacts } from '../../../domain/bikes/dossierFacts';
+import { buildBike } from '../../support/buildBike';
+
+const INVOICE = { id: 'document-1', category: 'invoice' };
+
+function listRecordedKeys(dossier) {
+  return listDossierFacts({
+    bike: buildBike(),
+    photos: [],
+    documents: [],
+    services: [],
+    ...dossier,
+  })
+    .filter((fact) => fact.isRecorded)
+    .map((fact) => fact.key);
+}
+
+test('an invoice counts as proof of purchase', () => {
+  expect(listRecordedKeys({ documents: [INVOICE] })).toEqual(['proofOfPurchase']);
+});
+
+test('the invoice of a service entry is no proof of purchase', () => {
+  expect(
+    listRecordedKeys({ documents: [INVOICE], services: [{ documentId: INVOICE.id }] }),
+  ).toEqual([]);
+});
+
+test('a photo counts for the subject that it is marked with', () => {
+  expect(listRecordedKeys({ photos: [{ subject: 'frameNumber' }, { subject: null }] })).toEqual([
+    'frameNumberPhoto',
+  ]);
+});
+
+test('a price of zero is a recorded price', () => {
+  expect(
+    listRecordedKeys({ bike: buildBike({ purchaseDate: '2026-01-01', purchasePrice: 0 }) }),
+  ).toEqual(['purchase']);
+});
