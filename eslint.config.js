@@ -52,6 +52,11 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Pass a browser implementation from dev/index.js instead of branching on web.',
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'A string outside <Text> throws on a phone.',
+        },
       ],
     },
   },

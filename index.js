@@ -17,6 +17,7 @@ import { createDeviceSystem } from './device/system';
 import { WebPage } from './device/WebPage';
 
 const files = createDeviceFiles();
+const sharing = createDeviceSharing();
 const platform = {
   assets: createDeviceAssets(),
   cloudOcr: createCloudOcrEngine(Constants.expoConfig.extra.cloudScanEndpoint, files),
@@ -28,8 +29,8 @@ const platform = {
   location: createDeviceLocation(),
   notifier: createLocalNotifier(),
   pickers: createDevicePickers(),
-  printer: createDevicePrinter(),
-  sharing: createDeviceSharing(),
+  printer: createDevicePrinter({ files, sharing }),
+  sharing,
   system: createDeviceSystem(),
   WebPage,
 };

@@ -49,7 +49,7 @@ export function DialogProvider({ children }) {
       <OverlayHost>
         {children}
         {request && <RequestDialog request={request} onClose={() => setRequest(null)} />}
-      </OverlayHost>{' '}
+      </OverlayHost>
     </DialogContext>
   );
 }
