@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { getTimestamp } from '../domain/dates';
 import { buildNewSpot } from '../domain/parking/parkingSpot';
 import { useBikeRecords, useTransaction } from './records.service';
-import { showSuccessToast } from './toast.service';
+import { showErrorToast, showSuccessToast } from './toast.service';
 
 /** Returns null if the bike has no spot. */
 export function useParkingSpot(bikeId) {
@@ -51,12 +52,30 @@ export const useSaveSpotNote = () =>
     transaction.update('parking', bikeId, { note }),
   );
 
-/** Takes a bikeId. The fix is saved even if the user has left the screen by the time it arrives. */
+function useIsMountedRef() {
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  return isMountedRef;
+}
+
+/**
+ * Takes a bikeId. The screen shows a failure inline. If the user has left it by then, the fix is
+ * still saved, and a failure becomes a toast.
+ */
 export function useSaveCurrentLocation() {
   const { location } = usePlatform();
   const { mutate: saveSpot } = useReplaceSpot();
+  const isMountedRef = useIsMountedRef();
   return useMutation({
     meta: { showsErrorInline: true },
+    onError(error) {
+      if (!isMountedRef.current) showErrorToast(error);
+    },
     async mutationFn(bikeId) {
       const startedAt = getTimestamp();
       saveSpot({ bikeId, startedAt, fields: await location.getCurrentFix() });

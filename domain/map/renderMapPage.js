@@ -13,7 +13,7 @@ const PIN_BOX = { x: -14, y: -37, width: 28, height: 44 };
 
 const STYLES = `
 body { margin: 0; background: ${colors.navy}; }
-svg { position: fixed; width: 100%; height: 100%; font-family: system-ui, sans-serif; }
+svg { position: fixed; width: 100%; height: 100%; font-family: -apple-system, Roboto, sans-serif; }
 path { fill: none; fill-rule: evenodd; clip-rule: evenodd; stroke-linejoin: round; vector-effect: non-scaling-stroke; }
 text { fill: ${colors.textSecondary}; stroke: ${colors.card}; stroke-width: 2.5; stroke-linejoin: round; paint-order: stroke; }
 .land { fill: ${colors.card}; }

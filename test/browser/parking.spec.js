@@ -92,6 +92,16 @@ test.describe('with the location permission granted', () => {
     await expect(app.getText(/took too long/)).toBeVisible();
   });
 
+  test('a timeout is still reported after leaving the screen', async ({ app, page }) => {
+    await deferPosition(page);
+    await app.tapButton('Save current location');
+    await app.goBack();
+    await app.getRow('Timeline').waitFor();
+    await page.clock.fastForward(20_000);
+
+    await expect(app.getText(/took too long/)).toBeVisible();
+  });
+
   test('a spot typed while the fix is pending keeps its note', async ({ app, page }) => {
     await deferPosition(page);
     await app.tapButton('Save current location');

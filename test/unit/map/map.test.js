@@ -5,6 +5,7 @@ import { getScaleBar } from '../../../domain/map/getScaleBar';
 import { layOutLabels } from '../../../domain/map/layOutLabels';
 import { loadMapView, OPEN_SEA_TILE } from '../../../domain/map/loadMapView';
 import { renderMapPage } from '../../../domain/map/renderMapPage';
+import { translateCityNames } from '../../../domain/map/translateCityNames';
 
 const TILE_DIRECTORY = path.join(__dirname, '../../../assets/generated/mapTiles');
 const SIZE = { width: 350, height: 300 };
@@ -83,6 +84,15 @@ describe('renderMapPage', () => {
       }),
     );
   });
+});
+
+test.each([
+  ['de', 1_691_000, 'Wien'],
+  ['de', 16_000, 'Vienna'],
+  ['en', 1_691_000, 'Vienna'],
+])('in language %s a Vienna of %d people is named %s', (language, population, expectedName) => {
+  const { towns } = translateCityNames({ towns: [{ name: 'Vienna', population }] }, language);
+  expect(towns[0].name).toBe(expectedName);
 });
 
 test('layOutLabels gives a crowded position to the largest town', () => {

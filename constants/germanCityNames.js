@@ -1,0 +1,21 @@
+// The map data has one name per town. For these cities it is not the German one.
+export const GERMAN_CITY_NAMES = {
+  Athens: 'Athen',
+  Belgrade: 'Belgrad',
+  Brussels: 'Brüssel',
+  Bucharest: 'Bukarest',
+  Copenhagen: 'Kopenhagen',
+  Florence: 'Florenz',
+  Genève: 'Genf',
+  Genoa: 'Genua',
+  Lisbon: 'Lissabon',
+  Milan: 'Mailand',
+  Moscow: 'Moskau',
+  Munich: 'München',
+  Naples: 'Neapel',
+  Prague: 'Prag',
+  Rome: 'Rom',
+  'The Hague': 'Den Haag',
+  Vienna: 'Wien',
+  Warsaw: 'Warschau',
+};
