@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { usePdfReader } from '../context/PdfReaderContext';
+import { usePlatform } from '../context/PlatformContext';
+import { getFileKind, getOutputFormat } from '../domain/attachments/fileTypes';
+import { ignoreFailure } from '../storage/storeErrors';
+import { resolveThumbnailUri } from '../storage/thumbnails';
+
+// Wide enough for a Garage card, the largest place that shows a thumbnail.
+const THUMBNAIL_OPTIONS = { maxWidth: 720, maxHeight: 1440, quality: 0.8 };
+const PDF_THUMBNAIL_WIDTH = 360;
+
+// Both hooks return undefined while the thumbnail loads, and null if the file cannot be read.
+
+/** The thumbnail of a stored picture or PDF. It is made on first use and kept. */
+export function useStoredThumbnailUri(attachment) {
+  const { files, images } = usePlatform();
+  const pdfReader = usePdfReader();
+
+  async function renderThumbnail(sourceUri) {
+    if (getFileKind(attachment) === 'pdf') {
+      return pdfReader.renderPage(sourceUri, 0, PDF_THUMBNAIL_WIDTH);
+    }
+    const format = getOutputFormat(attachment);
+    return (await images.resize(sourceUri, { ...THUMBNAIL_OPTIONS, format })).uri;
+  }
+
+  const { data, isError } = useQuery({
+    queryKey: ['thumbnailUri', attachment.fileUri],
+    // The signal aborts when the row scrolls away, so visible rows do not wait behind it.
+    queryFn: ({ signal }) =>
+      resolveThumbnailUri(files, attachment.fileUri, { renderThumbnail, signal }),
+    retryOnMount: false,
+  });
+  return isError ? null : data;
+}
+
+/** The thumbnail of a PDF that is not stored yet. It is removed on unmount. */
+export function useDraftPdfThumbnailUri(pdfUri) {
+  const { files } = usePlatform();
+  const pdfReader = usePdfReader();
+  const [urisByPdf, setUrisByPdf] = useState({});
+
+  useEffect(() => {
+    const rendering = pdfReader.renderPage(pdfUri, 0, PDF_THUMBNAIL_WIDTH);
+    rendering.catch(() => null).then((uri) => setUrisByPdf({ [pdfUri]: uri }));
+    return () => {
+      ignoreFailure(rendering.then(files.removeTemporaryFile));
+    };
+  }, [files, pdfReader, pdfUri]);
+
+  return urisByPdf[pdfUri];
+}
