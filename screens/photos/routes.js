@@ -1,1 +1,4 @@
-export const photoRoutes = {};
+import { PhotosScreen } from './PhotosScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const photoRoutes = { Photos: PhotosScreen, PhotoViewer: PhotoViewerScreen };
