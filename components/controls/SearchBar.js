@@ -4,7 +4,7 @@ import { colors, radii, sizes, spacing, typography } from '../../constants/theme
 import { Icon } from '../display/Icon';
 import { IconButton } from './IconButton';
 
-export function SearchBar({ label, value, onChange }) {
+export function SearchBar({ label, value, onChange, onFocus }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -21,6 +21,7 @@ export function SearchBar({ label, value, onChange }) {
         autoCorrect={false}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         style={styles.input}
       />
       {value !== '' && (

@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
