@@ -5,6 +5,7 @@ import {
   bikeChildFields,
   calendarDate,
   distanceKm,
+  id,
   shortText,
   timestamp,
 } from './fields';
@@ -24,4 +25,11 @@ export const reminderSchema = z.object({
   state: z.enum(['open', 'done']),
   doneAt: allowNull(timestamp),
   serviceType: allowNull(z.enum(SERVICE_TYPES)),
+  repeatsFromCompletion: z.boolean().default(false),
+  // The day of the month that repeats return to after a shorter month. Null means that of dueDate.
+  repeatDay: allowNull(z.int().min(1).max(31)),
+  // Shared by all repeats, so that a second export updates the calendar event. Null means `id`.
+  calendarUid: allowNull(id),
+  // When the notification `notificationId` fires or has fired.
+  notificationAt: allowNull(timestamp),
 });

@@ -1,0 +1,1 @@
+export const DUE_TONES = { overdue: 'danger', dueSoon: 'accent', later: 'neutral' };
