@@ -4,6 +4,9 @@ import { getFileExtension, isDraft } from '../domain/attachments/fileTypes';
 import { getAttachmentPath } from '../storage/paths';
 import { createId } from './records.service';
 
+/** The prefix of every query that caches the uri of an attachment or thumbnail. */
+export const FILE_URI_QUERY_KEY = ['fileUri'];
+
 /** Copies a draft into the store and returns the stored attachment. A stored one passes through. */
 export async function storeAttachment(transaction, attachment) {
   if (!isDraft(attachment)) return attachment;
@@ -20,7 +23,7 @@ export const resolveAttachmentUri = async (files, attachment) =>
 export function useAttachmentUri(attachment) {
   const { files } = usePlatform();
   const { data } = useQuery({
-    queryKey: ['attachmentUri', attachment?.fileUri ?? attachment?.uri],
+    queryKey: [...FILE_URI_QUERY_KEY, 'full', attachment?.fileUri ?? attachment?.uri],
     queryFn: attachment ? () => resolveAttachmentUri(files, attachment) : skipToken,
   });
   return data;

@@ -5,6 +5,7 @@ import { usePlatform } from '../context/PlatformContext';
 import { getFileKind, getOutputFormat } from '../domain/attachments/fileTypes';
 import { ignoreFailure } from '../storage/storeErrors';
 import { resolveThumbnailUri } from '../storage/thumbnails';
+import { FILE_URI_QUERY_KEY } from './attachments.service';
 
 // Wide enough for a Garage card, the largest place that shows a thumbnail.
 const THUMBNAIL_OPTIONS = { maxWidth: 720, maxHeight: 1440, quality: 0.8 };
@@ -26,7 +27,7 @@ export function useStoredThumbnailUri(attachment) {
   }
 
   const { data, isError } = useQuery({
-    queryKey: ['thumbnailUri', attachment.fileUri],
+    queryKey: [...FILE_URI_QUERY_KEY, 'thumbnail', attachment.fileUri],
     // The signal aborts when the row scrolls away, so visible rows do not wait behind it.
     queryFn: ({ signal }) =>
       resolveThumbnailUri(files, attachment.fileUri, { renderThumbnail, signal }),
