@@ -2,6 +2,7 @@ import { sortBikes } from '../domain/bikes/bikeList';
 import { memoizeByIdentity } from '../domain/collections';
 import { getTimestamp } from '../domain/dates';
 import { deleteBike } from '../storage/deleteBike';
+import { saveDocument } from './documents.service';
 import { createId, useRecord, useRecords, useTransaction } from './records.service';
 
 const getSortedBikes = memoizeByIdentity(sortBikes);
@@ -14,11 +15,26 @@ export function useBikes() {
 
 export const useBike = (bikeId) => useRecord('bikes', bikeId);
 
-function saveBike(transaction, { bikeId, values }) {
+function savePurchaseInvoice(transaction, bike, { title, pages, ocrText }) {
+  const values = {
+    bikeId: bike.id,
+    category: 'invoice',
+    title,
+    date: bike.purchaseDate,
+    amount: bike.purchasePrice,
+    currency: bike.currency,
+    vendor: bike.seller,
+  };
+  return saveDocument(transaction, { values, pages, ocrText });
+}
+
+async function saveBike(transaction, { bikeId, values, invoice }) {
   const fields = { ...values, brand: values.brand ?? '', model: values.model ?? '' };
-  return bikeId
-    ? transaction.update('bikes', bikeId, fields)
-    : transaction.put('bikes', { ...fields, id: createId(), createdAt: getTimestamp() });
+  const bike = bikeId
+    ? await transaction.update('bikes', bikeId, fields)
+    : await transaction.put('bikes', { ...fields, id: createId(), createdAt: getTimestamp() });
+  if (invoice) await savePurchaseInvoice(transaction, bike, invoice);
+  return bike;
 }
 
 export const useSaveBike = () => useTransaction(saveBike);

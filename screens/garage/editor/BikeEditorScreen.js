@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '../../../components/controls/DeleteRow';
 import { MenuGroup } from '../../../components/controls/MenuGroup';
@@ -12,16 +13,24 @@ import { useBike, useDeleteBike, useSaveBike } from '../../../services/bikes.ser
 import { useBikeHints } from '../useBikeHints';
 import { EbikeFields, IdentityFields, PurchaseFields, StatusFields } from './BikeFieldGroups';
 import { FurtherFields } from './FurtherFields';
+import { StartFromInvoice } from './StartFromInvoice';
 
 function BikeEditor({ bike, focusField, initialValues, navigation }) {
   const { t } = useTranslation();
   const { currency } = useSettings();
   const saveBike = useSaveBike();
   const deleteBike = useDeleteBike();
+  const [invoice, setInvoice] = useState(null);
   const editor = useEditor({
     record: { kind: 'bike', status: 'active', currency, ...bike, ...initialValues },
     defineRules: defineBikeRules,
-    saveValues: (values) => saveBike.mutateAsync({ bikeId: bike?.id, values }),
+    hasOtherChanges: invoice !== null,
+    saveValues: (values) =>
+      saveBike.mutateAsync({
+        bikeId: bike?.id,
+        values,
+        invoice: invoice && { ...invoice, title: t('bike.invoice.documentTitle') },
+      }),
     onSaved: bike ? undefined : ({ id }) => navigation.replace('BikeDetail', { bikeId: id }),
   });
   const { control } = editor;
@@ -41,7 +50,8 @@ function BikeEditor({ bike, focusField, initialValues, navigation }) {
       editor={editor}
       title={t(bike ? 'bike.editor.editTitle' : 'bike.editor.newTitle')}
     >
-      <IdentityFields {...groupProps} />
+      {!bike && <StartFromInvoice editor={editor} invoice={invoice} onInvoiceChange={setInvoice} />}
+      <IdentityFields {...groupProps} bikeId={bike?.id} />
       <EbikeFields {...groupProps} />
       <PurchaseFields {...groupProps} />
       <FurtherFields {...groupProps} focusField={focusField} />

@@ -11,10 +11,11 @@ import { SERIAL_INPUT_PROPS, TextField } from '../../../components/fields/TextFi
 import { BRANDS } from '../../../constants/brands';
 import { shouldShowEbikeFields, shouldShowSaleFields } from '../../../domain/bikes/bikeForm';
 import { BIKE_KINDS, BIKE_STATUSES } from '../../../domain/schemas/bike';
+import { FrameNumberField } from '../../scan/FrameNumberField';
 
 const KIND_ICONS = { bike: 'bicycle-outline', ebike: 'flash-outline' };
 
-export function IdentityFields({ getFieldProps, frameNumberAccessory }) {
+export function IdentityFields({ getFieldProps, bikeId }) {
   const { t } = useTranslation();
   const kindOptions = BIKE_KINDS.map((kind) => ({
     value: kind,
@@ -31,12 +32,7 @@ export function IdentityFields({ getFieldProps, frameNumberAccessory }) {
       <ChoiceField {...getFieldProps('kind')} options={kindOptions} />
       <AutocompleteField {...getFieldProps('brand')} icon="shield-outline" candidates={BRANDS} />
       <TextField {...getFieldProps('model')} icon="bicycle-outline" autoCorrect={false} />
-      <TextField
-        {...getFieldProps('frameNumber')}
-        {...SERIAL_INPUT_PROPS}
-        icon="barcode-outline"
-        accessory={frameNumberAccessory}
-      />
+      <FrameNumberField {...getFieldProps('frameNumber')} bikeId={bikeId} />
       <NumberField {...getFieldProps('year')} icon="time-outline" />
       <TextField {...getFieldProps('colour')} icon="color-palette-outline" />
     </>
