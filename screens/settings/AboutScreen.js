@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MenuGroup } from '../../components/controls/MenuGroup';
+import { MenuRow } from '../../components/controls/MenuRow';
 import { Card } from '../../components/display/Card';
 import { SectionHeading } from '../../components/display/SectionHeading';
 import { Text } from '../../components/display/Text';
@@ -22,7 +24,7 @@ const PARAGRAPH_KEYS_BY_HEADING = {
   ],
 };
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
   const { name, version } = Constants.expoConfig;
   return (
@@ -44,6 +46,13 @@ export function AboutScreen() {
           </Card>
         </Fragment>
       ))}
+      <MenuGroup>
+        <MenuRow
+          icon="code-slash-outline"
+          label={t('settings.about.licenses')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
+      </MenuGroup>
     </Screen>
   );
 }

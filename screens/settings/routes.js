@@ -1,3 +1,4 @@
 import { AboutScreen } from './AboutScreen';
+import { LicensesScreen } from './LicensesScreen';
 
-export const settingsRoutes = { About: AboutScreen };
+export const settingsRoutes = { About: AboutScreen, Licenses: LicensesScreen };

@@ -17,4 +17,8 @@ export const settingsScenes = {
     await openSettings(app);
     await app.tapRow(app.t('settings.about.title'));
   },
+  async licenses(app) {
+    await settingsScenes.about(app);
+    await app.tapRow(app.t('settings.about.licenses'));
+  },
 };
