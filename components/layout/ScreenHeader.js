@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../display/Text';
-
-// Titles are already large; scaling them fully would leave no room for the content.
-export const MAX_TITLE_SCALE = 1.3;
+import { ScreenTitle } from './ScreenTitle';
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -28,14 +25,9 @@ export function ScreenHeader({ title, isTab, actions = [] }) {
   if (isTab) {
     return (
       <View style={styles.tabHeader}>
-        <Text
-          variant="title"
-          role="heading"
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={styles.tabTitle}
-        >
+        <ScreenTitle variant="title" style={styles.tabTitle}>
           {title}
-        </Text>
+        </ScreenTitle>
         {actionButtons}
       </View>
     );
@@ -48,15 +40,9 @@ export function ScreenHeader({ title, isTab, actions = [] }) {
       <View style={sideStyle}>
         <BackButton />
       </View>
-      <Text
-        variant="heading"
-        role="heading"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        style={styles.stackTitle}
-      >
+      <ScreenTitle numberOfLines={2} style={styles.stackTitle}>
         {title}
-      </Text>
+      </ScreenTitle>
       <View style={[styles.actions, sideStyle]}>{actionButtons}</View>
     </View>
   );

@@ -8,6 +8,7 @@ import { useFormatters } from '../../context/SettingsContext';
 import { formatBrandAndModel } from '../../domain/bikes/bikeList';
 import { formatBikeField } from '../../domain/bikes/formatBikeField';
 import { joinParts } from '../../domain/text';
+import { NextReminderLine } from '../reminders/NextReminderLine';
 import { BikeCover } from './BikeCover';
 import { BikePill } from './BikePill';
 
@@ -34,6 +35,7 @@ export function BikeCard({ bike }) {
           <BikePill bike={bike} />
         </SplitRow>
         {summary !== '' && <Text variant="secondary">{summary}</Text>}
+        <NextReminderLine bike={bike} />
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/display/Icon';
 import { colors, spacing } from '../../constants/theme';
+import { useOverdueCount } from '../../services/reminders.service';
 import { DocumentsHubScreen } from '../documents/DocumentsHubScreen';
 import { GarageScreen } from '../garage/GarageScreen';
 import { RemindersHubScreen } from '../reminders/RemindersHubScreen';
@@ -22,6 +23,7 @@ const TAB_ICONS = {
 export function MainTabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const overdueCount = useOverdueCount();
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
@@ -38,17 +40,28 @@ export function MainTabs() {
     tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
   });
 
+  const overdueOptions = {
+    tabBarBadge: overdueCount,
+    tabBarBadgeStyle: styles.badge,
+    tabBarAccessibilityLabel: `${t('common.tabs.RemindersHub')}, ${t('reminders.overdueCount', { count: overdueCount })}`,
+  };
+
   return (
     <Tab.Navigator screenOptions={getScreenOptions}>
       <Tab.Screen name="Garage" component={GarageScreen} />
       <Tab.Screen name="DocumentsHub" component={DocumentsHubScreen} />
-      <Tab.Screen name="RemindersHub" component={RemindersHubScreen} />
+      <Tab.Screen
+        name="RemindersHub"
+        component={RemindersHubScreen}
+        options={overdueCount > 0 ? overdueOptions : undefined}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
+  badge: { color: colors.onAccent, fontWeight: '700' },
   bar: { paddingTop: spacing.xs },
   label: { fontFamily: 'System', fontSize: 12, fontWeight: '400', marginHorizontal: -spacing.xs },
 });

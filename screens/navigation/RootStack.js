@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import { RecoveryDialog } from '../errors/RecoveryDialog';
+import { PictureRecovery } from '../photos/PictureRecovery';
+import { NotificationSync } from '../reminders/NotificationSync';
 import { stackRoutes } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
@@ -29,6 +31,8 @@ export function RootStack() {
         ))}
       </Stack.Navigator>
       <RecoveryDialog />
+      <PictureRecovery />
+      <NotificationSync />
     </NavigationContainer>
   );
 }

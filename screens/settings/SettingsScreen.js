@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../components/controls/MenuGroup';
 import { MenuRow } from '../../components/controls/MenuRow';
 import { Screen } from '../../components/layout/Screen';
+import { NotificationSection } from '../reminders/NotificationSection';
 import { CloudScanSection } from './CloudScanSection';
 import { RegionSection } from './RegionSection';
 
@@ -10,6 +11,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen isTab title={t('common.tabs.Settings')}>
       <RegionSection />
+      <NotificationSection />
       <CloudScanSection />
       <MenuGroup>
         <MenuRow

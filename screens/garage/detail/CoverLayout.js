@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/controls/IconButton';
-import { Text } from '../../../components/display/Text';
-import { BackButton, MAX_TITLE_SCALE } from '../../../components/layout/ScreenHeader';
+import { BackButton } from '../../../components/layout/ScreenHeader';
+import { ScreenTitle } from '../../../components/layout/ScreenTitle';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { BikeCover } from '../BikeCover';
 
@@ -26,15 +26,9 @@ export function CoverLayout({ bike, actions, children }) {
         ]}
       >
         <BackButton />
-        <Text
-          variant="heading"
-          aria-hidden
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={styles.barTitle}
-        >
+        <ScreenTitle aria-hidden numberOfLines={1} style={styles.barTitle}>
           {isBarSolid && bike.name}
-        </Text>
+        </ScreenTitle>
         {actions.map((action) => (
           <IconButton
             key={action.label}
@@ -50,6 +44,7 @@ export function CoverLayout({ bike, actions, children }) {
         }
       >
         <BikeCover
+          isHeader
           bike={bike}
           style={[
             styles.cover,

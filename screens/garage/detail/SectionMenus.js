@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../../components/controls/MenuGroup';
 import { MenuRow } from '../../../components/controls/MenuRow';
+import { useFormatters } from '../../../context/SettingsContext';
+import { useParkingSpot } from '../../../services/parking.service';
 import { useBikeRecords } from '../../../services/records.service';
+import { useSpotAge } from '../../parking/useSpotAge';
+import { useReminderSummary } from '../../reminders/useReminderSummary';
 
 function SectionRow({ bike, routeName, ...rowProps }) {
   const { t } = useTranslation();
@@ -21,7 +25,18 @@ function CountedSectionRow({ recordType, ...rowProps }) {
   return <SectionRow value={recordCount ? String(recordCount) : undefined} {...rowProps} />;
 }
 
+function useLastServiceDate(bikeId) {
+  const { formatDate } = useFormatters();
+  const lastDate = useBikeRecords('services', bikeId)
+    ?.map((service) => service.date)
+    .sort()
+    .at(-1);
+  return lastDate && formatDate(lastDate);
+}
+
 export function CoreSections({ bike }) {
+  const lastServiceDate = useLastServiceDate(bike.id);
+  const reminderSummary = useReminderSummary(bike);
   return (
     <MenuGroup>
       <CountedSectionRow bike={bike} routeName="Photos" recordType="photos" icon="images-outline" />
@@ -31,13 +46,24 @@ export function CoreSections({ bike }) {
         recordType="documents"
         icon="document-text-outline"
       />
-      <SectionRow bike={bike} routeName="ServiceHistory" icon="construct-outline" />
-      <SectionRow bike={bike} routeName="Reminders" icon="notifications-outline" />
+      <SectionRow
+        bike={bike}
+        routeName="ServiceHistory"
+        icon="construct-outline"
+        value={lastServiceDate}
+      />
+      <SectionRow
+        bike={bike}
+        routeName="Reminders"
+        icon="notifications-outline"
+        {...reminderSummary}
+      />
     </MenuGroup>
   );
 }
 
 export function FurtherSections({ bike }) {
+  const parkingAge = useSpotAge(useParkingSpot(bike.id));
   const hasIncidents = useBikeRecords('incidents', bike.id)?.length > 0;
   return (
     <MenuGroup>
@@ -48,7 +74,7 @@ export function FurtherSections({ bike }) {
         recordType="checklists"
         icon="checkbox-outline"
       />
-      <SectionRow bike={bike} routeName="Parking" icon="location-outline" />
+      <SectionRow bike={bike} routeName="Parking" icon="location-outline" value={parkingAge} />
       <SectionRow bike={bike} routeName="Timeline" icon="git-commit-outline" />
       {(hasIncidents || bike.status === 'stolen') && (
         <CountedSectionRow
