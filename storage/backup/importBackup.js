@@ -1,3 +1,8 @@
+import {
+  findLatestReading,
+  inferImportedReading,
+  listReadings,
+} from '../../domain/history/odometer';
 import { RECORD_TYPES } from '../../domain/recordTypes';
 import { ATTACHMENTS_DIRECTORY, getAttachmentPath, listPaths } from '../paths';
 import { BACKUP_TYPES } from './backupSchema';
@@ -55,6 +60,25 @@ function restoreRecord(transaction, type, record) {
   return transaction.restore(type, record);
 }
 
+// The side whose bike record wins a merge may not be the side with the latest reading.
+async function advanceOdometers(transaction, mergedRecords) {
+  const bikeIds = new Set([
+    ...mergedRecords.bikes.map((bike) => bike.id),
+    ...listReadings(mergedRecords).map((reading) => reading.bikeId),
+  ]);
+  for (const bikeId of bikeIds) {
+    const bike = await transaction.get('bikes', bikeId);
+    const readings = listReadings({
+      services: await transaction.getByBike('services', bikeId),
+      readings: await transaction.getByBike('readings', bikeId),
+    });
+    if (readings.length > 0 && !inferImportedReading(bike, readings, null)) {
+      const { odometerKm } = findLatestReading(readings);
+      await transaction.restore('bikes', { ...bike, odometerKm });
+    }
+  }
+}
+
 async function extractFiles({ files, transaction }, uri, pathsByContentIndex, progressOptions) {
   if (pathsByContentIndex.size === 0) return;
   let writer = null;
@@ -94,6 +118,7 @@ export function importBackup({ store, files }, backup, mode, progressOptions) {
         await restoreRecord(transaction, type, relocateFiles(record));
       }
     }
+    if (mode === 'merge') await advanceOdometers(transaction, records);
     await extractFiles({ files, transaction }, backup.uri, pathsByContentIndex, progressOptions);
   });
 }

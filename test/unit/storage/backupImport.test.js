@@ -155,6 +155,12 @@ describe('merge', () => {
     });
   });
 
+  test("a later reading from the backup advances the local bike's odometer", async () => {
+    const reading = { id: 'may', bikeId: 'commuter', date: '2026-05-01', odometerKm: 2000 };
+    await importContent(app, editBackup({ 'readings.1': reading }), 'merge');
+    expect((await app.store.getAll('bikes'))[0].odometerKm).toBe(2000);
+  });
+
   test('the same file a second time changes nothing', async () => {
     const text = editBackup({ 'bikes.2': cargoBike, 'photos.0.updatedAt': LATER });
     await importContent(app, text, 'merge');

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useDialog } from '../../components/overlays/DialogProvider';
+import { BYTES_PER_MEGABYTE } from '../../constants/limits';
+
+const LARGE_BACKUP_BYTES = 500 * BYTES_PER_MEGABYTE;
+
+/** Each function resolves to true if there is nothing to warn about, or the user continues. */
+export function useBackupWarnings() {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useDialog();
+
+  const confirmWarning = (title, message) =>
+    requestConfirmation({
+      icon: 'warning-outline',
+      title,
+      message,
+      confirmLabel: t('backup.continue'),
+    });
+
+  async function confirmSize(messageKey, byteCount) {
+    if (byteCount <= LARGE_BACKUP_BYTES) return true;
+    const megabytes = Math.ceil(byteCount / BYTES_PER_MEGABYTE);
+    return confirmWarning(t('backup.largeTitle'), t(messageKey, { megabytes }));
+  }
+
+  async function confirmMissingFiles(count) {
+    if (count === 0) return true;
+    return confirmWarning(
+      t('backup.export.missingFilesTitle'),
+      t('backup.export.missingFiles', { count }),
+    );
+  }
+
+  return {
+    confirmImportSize: (byteCount) => confirmSize('backup.import.largeMessage', byteCount),
+    confirmSharing: async ({ byteCount, missingFileCount }) =>
+      (await confirmMissingFiles(missingFileCount)) &&
+      confirmSize('backup.export.largeMessage', byteCount),
+  };
+}
