@@ -82,10 +82,14 @@ async function completeReminders(transaction, { reminderIds, service }) {
   return completions;
 }
 
-/** Takes `{ reminderIds, service? }`, and shows a toast with an undo. */
-export function useCompleteReminders() {
+async function completeEditedReminder(transaction, { reminderId, values }) {
+  await saveReminder(transaction, { reminderId, values });
+  return completeReminders(transaction, { reminderIds: [reminderId] });
+}
+
+function useUndoableCompletion(applyCompletion) {
   const reopen = useReopenReminders();
-  return useTransaction(completeReminders, {
+  return useTransaction(applyCompletion, {
     onSuccess(completions) {
       if (completions.length === 0) return;
       showSuccessToast('reminders.markedDone', {
@@ -95,3 +99,9 @@ export function useCompleteReminders() {
     },
   });
 }
+
+/** Takes `{ reminderIds, service? }`. */
+export const useCompleteReminders = () => useUndoableCompletion(completeReminders);
+
+/** Takes `{ reminderId, values }`, and saves the form values first. */
+export const useCompleteEditedReminder = () => useUndoableCompletion(completeEditedReminder);

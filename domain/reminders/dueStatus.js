@@ -1,6 +1,7 @@
 import { countDaysBetween } from '../dates';
+import { compareStrings } from '../text';
 
-export const DUE_GROUPS = ['overdue', 'dueSoon', 'later'];
+const DUE_GROUPS = ['overdue', 'dueSoon', 'later'];
 
 const DUE_SOON_DAYS = 30;
 // Only puts distance reminders in order among dated ones. It is never shown.
@@ -59,6 +60,20 @@ export function listDueStatuses(reminders, bikes, today) {
     .filter((reminder) => isReminderActive(reminder, bikesById.get(reminder.bikeId)))
     .map((reminder) => getDueStatus(reminder, bikesById.get(reminder.bikeId), today))
     .sort(compareUrgency);
+}
+
+/** Returns `{ reminder, group }` for the bike's paused reminders, then its done ones, latest first. */
+export function listInactiveStatuses(reminders, bike) {
+  const pausedReminders = reminders.filter(
+    (reminder) => reminder.state === 'open' && !isReminderActive(reminder, bike),
+  );
+  const doneReminders = reminders
+    .filter(({ state }) => state === 'done')
+    .sort((left, right) => compareStrings(right.doneAt ?? '', left.doneAt ?? ''));
+  return [
+    ...pausedReminders.map((reminder) => ({ reminder, group: 'paused' })),
+    ...doneReminders.map((reminder) => ({ reminder, group: 'done' })),
+  ];
 }
 
 export const countOverdue = (dueStatuses) =>

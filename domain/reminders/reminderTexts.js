@@ -53,3 +53,9 @@ export function formatRepeat({ repeatMonths, repeatKm }, { t, formatters }) {
   const distance = repeatKm && formatters.formatDistance(repeatKm);
   return joinAlternatives([months, distance && t('reminders.everyDistance', { distance })], t);
 }
+
+/** "Done on 5 Jan 2027". An imported reminder may lack the date. */
+export const formatCompletion = ({ doneAt }, { t, formatters }) =>
+  doneAt
+    ? t('reminders.doneOn', { date: formatters.formatDate(doneAt) })
+    : t('reminders.groups.done');

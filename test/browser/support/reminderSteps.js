@@ -1,0 +1,37 @@
+/** From a list of reminders. Keys of `textByField` are reminder fields. */
+export async function fillNewReminder(app, textByField) {
+  await app.tapButton(app.t('reminders.add'));
+  for (const [field, text] of Object.entries(textByField)) {
+    await app.getField(app.t(`reminders.fields.${field}`)).fill(text);
+  }
+}
+
+export async function addReminder(app, textByField) {
+  await fillNewReminder(app, textByField);
+  await app.tapSave();
+  await app.getRow(textByField.title).waitFor();
+}
+
+/**
+ * Replaces the Notification API, whose prompt and banners Playwright cannot reach. The prompt
+ * gives `promptAnswer`, and shown notifications collect in `Notification.shown`.
+ */
+export function stubNotificationApi(page, promptAnswer) {
+  return page.addInitScript((answer) => {
+    class NotificationStub extends EventTarget {
+      constructor() {
+        super();
+        NotificationStub.shown.push(this);
+      }
+
+      static get permission() {
+        return localStorage.getItem('notificationPermission') ?? 'default';
+      }
+
+      static async requestPermission() {
+        localStorage.setItem('notificationPermission', answer);
+      }
+    }
+    window.Notification = Object.assign(NotificationStub, { shown: [] });
+  }, promptAnswer);
+}
