@@ -3,7 +3,7 @@ import { calendarDate } from '../schemas/fields';
 
 const CONTACT_FIELDS = { phone: 'phone', email: 'email' };
 
-// The field keys and types of each kind, in display order. The first field is the note's title.
+// The field keys and types of each kind, in display order. The first field is the note's name.
 const FIELD_TYPES_BY_KIND = {
   insurance: {
     insurer: 'name',
@@ -91,4 +91,6 @@ export function listNoteFields(note, t) {
   return fields;
 }
 
-export const getTitleKey = (kind) => Object.keys(FIELD_TYPES_BY_KIND[kind])[0];
+export const getNameKey = (kind) => Object.keys(FIELD_TYPES_BY_KIND[kind])[0];
+
+export const getNoteName = (note) => note.fields[getNameKey(note.kind)]?.trim() ?? '';

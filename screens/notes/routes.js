@@ -1,1 +1,4 @@
-export const noteRoutes = {};
+import { NoteEditorScreen } from './NoteEditorScreen';
+import { NotesScreen } from './NotesScreen';
+
+export const noteRoutes = { Notes: NotesScreen, NoteEditor: NoteEditorScreen };
