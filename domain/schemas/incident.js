@@ -11,4 +11,13 @@ export const incidentSchema = z.object({
   description: longText,
   policeRef: allowNull(shortText),
   photoIds: z.array(id),
+  leftAt: allowNull(timestamp),
+  foundMissingAt: allowNull(timestamp),
+  lock: allowNull(shortText),
+  lockedTo: allowNull(shortText),
+  policeStation: allowNull(shortText),
+  ownerName: allowNull(shortText),
+  ownerPhone: allowNull(shortText),
+  ownerEmail: allowNull(shortText),
+  ownerAddress: allowNull(shortText),
 });

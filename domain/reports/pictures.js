@@ -1,0 +1,25 @@
+// A report's picture is `{ attachment, pageIndex?, size, title?, detail? }`. `pageIndex` selects a
+// page of a PDF attachment.
+
+// The pixel limits that give each size's box on the page about 240 dpi.
+export const PICTURE_LIMITS = {
+  cover: { maxWidth: 1100, maxHeight: 780 },
+  large: { maxWidth: 850, maxHeight: 640 },
+  small: { maxWidth: 560, maxHeight: 420 },
+  page: { maxWidth: 1500, maxHeight: 2000 },
+};
+
+/** Encoded, because an imported path is untrusted and the key is embedded in HTML and JSON. */
+export const getPictureKey = ({ attachment, pageIndex = 0, size }) =>
+  `${size}-${pageIndex}-${encodeURIComponent(attachment.fileUri)}`;
+
+export const listPictures = (report) =>
+  report.sections.flatMap((section) => section.pictures ?? []);
+
+/** Keeps the pictures that satisfy `predicate`, and drops a picture section left without any. */
+export function filterPictures(report, predicate) {
+  const sections = report.sections
+    .map((section) => ({ ...section, pictures: section.pictures?.filter(predicate) }))
+    .filter((section) => section.type !== 'pictures' || section.pictures.length > 0);
+  return { ...report, sections };
+}

@@ -1,0 +1,32 @@
+import { joinParts } from '../../text';
+
+const MAX_LARGE_PHOTO_COUNT = 12;
+
+export function buildPhotoSection(photos, { t, formatters }) {
+  if (photos.length === 0) return null;
+  const size = photos.length > MAX_LARGE_PHOTO_COUNT ? 'small' : 'large';
+  const pictures = photos.map((photo) => ({
+    attachment: photo,
+    size,
+    title: photo.caption,
+    detail: joinParts([
+      photo.subject && t(`common.photoSubjects.${photo.subject}`),
+      formatters.formatDate(photo.takenAt),
+    ]),
+  }));
+  return { type: 'pictures', title: t('bike.sections.Photos'), pictures };
+}
+
+/** `attachedDocuments` is a list of `{ document, pages, pageCount }`. */
+export function buildProofOfPurchaseSection(attachedDocuments, { t }) {
+  const pictures = attachedDocuments.flatMap(({ document, pages, pageCount }) =>
+    pages.map((page, index) => ({
+      ...page,
+      size: 'page',
+      title: document.title,
+      detail: t('reports.sheet', { sheetNumber: index + 1, pageCount }),
+    })),
+  );
+  if (pictures.length === 0) return null;
+  return { type: 'pictures', title: t('bike.facts.proofOfPurchase.label'), pictures };
+}

@@ -1,0 +1,50 @@
+// The script of a report's preview. expo-print runs no scripts on Android, so the pages are laid
+// out here, by the same web engine, and the app prints the static result.
+import { paginate } from './paginate';
+
+const pageList = document.querySelector('.pages');
+const getTemplate = (id) => document.getElementById(id).content;
+
+function addPage() {
+  const page = pageList.appendChild(getTemplate('page').firstElementChild.cloneNode(true));
+  return page.querySelector('.page-content');
+}
+
+function numberPages() {
+  [...pageList.children].forEach((page, index) => {
+    page.querySelector('.page-number').textContent = index + 1;
+    page.querySelector('.page-count').textContent = pageList.childElementCount;
+  });
+}
+
+// A transform, because zooming would break the lines differently from the printed pages.
+function fitPagesToWindow() {
+  const viewport = pageList.parentElement;
+  const scale = viewport.clientWidth / pageList.offsetWidth;
+  pageList.style.transform = `scale(${scale})`;
+  viewport.style.height = `${pageList.offsetHeight * scale}px`;
+}
+
+function showPictures() {
+  const pictureUrls = JSON.parse(document.getElementById('picture-urls').textContent);
+  for (const image of pageList.querySelectorAll('img')) {
+    image.src = pictureUrls[image.dataset.picture];
+  }
+}
+
+async function layOutReport() {
+  await Promise.all([...document.fonts].map((font) => font.load()));
+  paginate([...getTemplate('sections').children], addPage);
+  numberPages();
+  // Serialised before the pictures are set, so that they do not cross the bridge again.
+  const layout = { pagesHtml: pageList.innerHTML, pageCount: pageList.childElementCount };
+  showPictures();
+  fitPagesToWindow();
+  window.addEventListener('resize', fitPagesToWindow);
+  return layout;
+}
+
+layOutReport().then(
+  (layout) => window.appBridge.postMessage({ layout }),
+  (error) => window.appBridge.postMessage({ error: String(error) }),
+);
