@@ -1,1 +1,3 @@
-export const exportRoutes = {};
+import { ExportPreviewScreen } from './ExportPreviewScreen';
+
+export const exportRoutes = { ExportPreview: ExportPreviewScreen };

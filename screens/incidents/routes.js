@@ -1,1 +1,11 @@
-export const incidentRoutes = {};
+import { IncidentAssistantScreen } from './assistant/IncidentAssistantScreen';
+import { IncidentDetailScreen } from './IncidentDetailScreen';
+import { IncidentEditorScreen } from './IncidentEditorScreen';
+import { IncidentsScreen } from './IncidentsScreen';
+
+export const incidentRoutes = {
+  Incidents: IncidentsScreen,
+  IncidentDetail: IncidentDetailScreen,
+  IncidentEditor: IncidentEditorScreen,
+  IncidentAssistant: IncidentAssistantScreen,
+};
