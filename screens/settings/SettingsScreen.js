@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../components/controls/MenuGroup';
 import { MenuRow } from '../../components/controls/MenuRow';
 import { Screen } from '../../components/layout/Screen';
+import { BackupSection } from '../backup/BackupSection';
 import { NotificationSection } from '../reminders/NotificationSection';
 import { CloudScanSection } from './CloudScanSection';
 import { RegionSection } from './RegionSection';
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }) {
     <Screen isTab title={t('common.tabs.Settings')}>
       <RegionSection />
       <NotificationSection />
+      <BackupSection />
       <CloudScanSection />
       <MenuGroup>
         <MenuRow
