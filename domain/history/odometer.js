@@ -14,6 +14,8 @@ export const listReadings = ({ services, readings }) => [
   ...readings,
 ];
 
+export const isServiceEntry = (reading) => 'type' in reading;
+
 /** Returns the reading that sets the bike's `odometerKm`, or null. */
 export const findLatestReading = (readings) => sortNewestFirst(readings)[0] ?? null;
 
@@ -21,14 +23,18 @@ export const findLatestReading = (readings) => sortNewestFirst(readings)[0] ?? n
  * An imported bike may have an `odometerKm` that none of its `readings` accounts for. Returns that
  * value as a `{ date, odometerKm }` reading, dated at the bike's last change, or null.
  */
-export function inferImportedReading(bike, readings, newReading) {
+export function inferImportedReading(bike, readings) {
   const latestReading = findLatestReading(readings);
   const { odometerKm } = bike;
   if (odometerKm === null || (latestReading && latestReading.odometerKm >= odometerKm)) return null;
 
   const changeDate = toCalendarDate(bike.updatedAt ?? bike.createdAt);
   const date = latestReading && latestReading.date > changeDate ? latestReading.date : changeDate;
-  // The inferred date is a guess, so it must not outrank a higher reading with a known date.
-  const isSurpassed = newReading && newReading.odometerKm > odometerKm && newReading.date < date;
-  return { date: isSurpassed ? newReading.date : date, odometerKm };
+  return { date, odometerKm };
+}
+
+/** Returns the distance since `service`, or null if its reading is missing or above the bike's. */
+export function getDistanceSince(service, bike) {
+  if (service.odometerKm === null || bike.odometerKm === null) return null;
+  return bike.odometerKm >= service.odometerKm ? bike.odometerKm - service.odometerKm : null;
 }

@@ -1,7 +1,11 @@
 import { groupBy } from '../collections';
 import { getYear } from '../dates';
+import { convertToKm } from '../distance';
 import { sumAmounts, sumByCurrency } from '../money';
-import { findLatestReading, listReadings } from './odometer';
+import { findLatestReading } from './odometer';
+
+// Below this, rounding to cents would distort the cost per km or mile.
+const MIN_AMOUNT_PER_UNIT = 0.05;
 
 /** An imported entry may have a cost without a currency. */
 export const getServiceCurrency = (service, bike) => service.currency ?? bike.currency;
@@ -20,33 +24,56 @@ export const listServiceCosts = (services, bike) =>
 /** Returns one `{ amount, currency }` per currency, the most frequent currency first. */
 export const sumServiceCosts = (services, bike) => sumByCurrency(listServiceCosts(services, bike));
 
+/** Lists `totals` side by side, since currencies are never added together: "€165 + CHF 85". */
+export const formatTotals = (totals, formatAmount) =>
+  totals.map(({ amount, currency }) => formatAmount(amount, currency)).join(' + ');
+
 // The functions below take `costs` of a single currency.
 
 const sumCosts = (costs) => sumAmounts(costs.map((cost) => cost.amount));
 
+/** Adds each total's `ratio` to the largest one. Refunds can make a total negative: its ratio is 0. */
+function addRatios(totals) {
+  const maxAmount = Math.max(...totals.map((total) => total.amount));
+  return totals.map((total) => ({
+    ...total,
+    ratio: total.amount > 0 ? total.amount / maxAmount : 0,
+  }));
+}
+
+/** Returns `{ year, amount, ratio }` for each year that has costs, oldest first. */
 export const sumCostsByYear = (costs) =>
-  [...groupBy(costs, (cost) => getYear(cost.date))]
-    .map(([year, group]) => ({ year, amount: sumCosts(group) }))
-    .sort((left, right) => left.year - right.year);
+  addRatios(
+    [...groupBy(costs, (cost) => getYear(cost.date))]
+      .map(([year, group]) => ({ year, amount: sumCosts(group) }))
+      .sort((left, right) => left.year - right.year),
+  );
 
+/** Returns `{ type, amount, ratio }` for each type that has costs, largest first. */
 export const sumCostsByType = (costs) =>
-  [...groupBy(costs, (cost) => cost.type)]
-    .map(([type, group]) => ({ type, amount: sumCosts(group) }))
-    .sort((left, right) => right.amount - left.amount);
+  addRatios(
+    [...groupBy(costs, (cost) => cost.type)]
+      .map(([type, group]) => ({ type, amount: sumCosts(group) }))
+      .sort((left, right) => right.amount - left.amount),
+  );
 
-/**
- * Returns null while no distance is known. A bike bought used counts from its last reading up to
- * the purchase date, which leaves out the previous owner's distance and costs.
- */
-export function getCostPerKm(costs, { bike, services, readings }) {
+// A bike bought used counts from its last reading up to the purchase date, which leaves out the
+// previous owner's distance and costs.
+function getCostPerKm(costs, bike, readings) {
   const readingAtPurchase = findLatestReading(
-    listReadings({ services, readings }).filter(
-      (reading) => bike.purchaseDate !== null && reading.date <= bike.purchaseDate,
-    ),
+    readings.filter((reading) => bike.purchaseDate !== null && reading.date <= bike.purchaseDate),
   );
   const ownCosts = readingAtPurchase
     ? costs.filter((cost) => cost.date >= bike.purchaseDate)
     : costs;
   const distanceKm = (bike.odometerKm ?? 0) - (readingAtPurchase?.odometerKm ?? 0);
-  return distanceKm > 0 ? sumCosts(ownCosts) / distanceKm : null;
+  return distanceKm > 0 ? sumCosts(ownCosts) / distanceKm : 0;
+}
+
+/** Returns the `amount` spent per `distance` (1 or 100) in `unit`, or null if there is none. */
+export function getCostRate(costs, { bike, readings, unit }) {
+  const amount = getCostPerKm(costs, bike, readings) * convertToKm(1, unit);
+  if (amount <= 0) return null;
+  const distance = amount < MIN_AMOUNT_PER_UNIT ? 100 : 1;
+  return { amount: amount * distance, distance };
 }

@@ -1,1 +1,3 @@
-export const timelineRoutes = {};
+import { TimelineScreen } from './TimelineScreen';
+
+export const timelineRoutes = { Timeline: TimelineScreen };
