@@ -39,6 +39,8 @@ const listFurtherFields = (localize) => ({
   'commuter-puncture': { notes: localize('Rear tube replaced', 'Schlauch hinten ersetzt') },
   'commuter-wheel': { notes: localize('Rear wheel trued', 'Hinterrad zentriert') },
   'commuter-brakes': { notes: localize('New pads, front and rear', 'Beläge vorn und hinten neu') },
+  'commuter-inspection': { documentId: 'commuter-inspection-invoice' },
+  'commuter-chain': { documentId: 'commuter-chain-receipt' },
   'gravel-tyres': { notes: localize('Set up tubeless, 45 mm', 'Auf Tubeless umgebaut, 45 mm') },
   'gravel-hanger': {
     currency: 'CHF',

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { Card } from '../../../components/display/Card';
 import { Text } from '../../../components/display/Text';
-import { MAX_TITLE_SCALE } from '../../../components/layout/ScreenHeader';
 import { SplitRow } from '../../../components/layout/SplitRow';
 import { spacing } from '../../../constants/theme';
 import { useFormatters, useSettings } from '../../../context/SettingsContext';
@@ -22,9 +21,7 @@ function CostFigures({ total, otherTotals, rate }) {
   return (
     <View accessible style={styles.figures}>
       <Text variant="secondary">{t('history.summary.total')}</Text>
-      <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-        {formatMoney(total.amount, total.currency)}
-      </Text>
+      <Text variant="headline">{formatMoney(total.amount, total.currency)}</Text>
       {otherTotals.length > 0 && (
         <Text variant="bodyStrong">{`+ ${formatTotals(otherTotals, formatMoney)}`}</Text>
       )}
