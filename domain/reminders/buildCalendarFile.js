@@ -1,6 +1,6 @@
 // Writes one reminder as an iCalendar file (RFC 5545).
 import dayjs from 'dayjs';
-import { addDays } from '../dates';
+import { addDays, addMonths, toCalendarDate } from '../dates';
 import { buildFileName } from '../fileNames';
 import { joinParts } from '../text';
 import { NOTIFICATION_HOUR } from './notificationPlan';
@@ -10,13 +10,9 @@ import { getCalendarUid, getRepeatDay } from './repeats';
 const MAX_LINE_BYTES = 75;
 const LINE_BREAK = '\r\n';
 const FEBRUARY_INDEX = 1;
-
-// A plain monthly rule skips months that lack the day. These select such a month's last day.
-const MONTH_END_RULES = {
-  29: 'BYMONTHDAY=28,29;BYSETPOS=-1',
-  30: 'BYMONTHDAY=28,29,30;BYSETPOS=-1',
-  31: 'BYMONTHDAY=-1',
-};
+const SHORTEST_MONTH_DAYS = 28;
+const LONGEST_MONTH_DAYS = 31;
+const LISTED_DATES_SPAN_MONTHS = 240;
 
 const escapeText = (text) =>
   text
@@ -45,17 +41,35 @@ function foldLine(line) {
   return foldedLine;
 }
 
-function buildRepeatRule(reminder) {
+/** The last day of each month of the series that lacks `repeatDay`. */
+function listShortMonthEnds({ dueDate, repeatMonths }, repeatDay) {
+  const occurrenceCount = Math.ceil(LISTED_DATES_SPAN_MONTHS / repeatMonths);
+  return Array.from({ length: occurrenceCount }, (_value, index) =>
+    dayjs(addMonths(dueDate, index * repeatMonths)).endOf('month'),
+  )
+    .filter((monthEnd) => monthEnd.date() < repeatDay)
+    .map(toCalendarDate);
+}
+
+// A plain rule skips months that lack its day, where the app uses the month's last day.
+function listRepeatLines(reminder) {
   const { dueDate, repeatMonths } = reminder;
-  const monthEndRule = MONTH_END_RULES[getRepeatDay(reminder)];
-  if (repeatMonths % 12 !== 0) {
-    return joinParts([`FREQ=MONTHLY;INTERVAL=${repeatMonths}`, monthEndRule], ';');
+  const repeatDay = getRepeatDay(reminder);
+  if (repeatMonths % 12 === 0) {
+    const yearlyRule = `RRULE:FREQ=YEARLY;INTERVAL=${repeatMonths / 12}`;
+    const isLeapDay = dayjs(dueDate).month() === FEBRUARY_INDEX && repeatDay > SHORTEST_MONTH_DAYS;
+    return [isLeapDay ? `${yearlyRule};BYMONTH=2;BYMONTHDAY=-1` : yearlyRule];
   }
-  const isEndOfFebruary = Boolean(monthEndRule) && dayjs(dueDate).month() === FEBRUARY_INDEX;
-  return joinParts(
-    [`FREQ=YEARLY;INTERVAL=${repeatMonths / 12}`, isEndOfFebruary && 'BYMONTH=2;BYMONTHDAY=-1'],
-    ';',
-  );
+
+  const monthlyRule = `RRULE:FREQ=MONTHLY;INTERVAL=${repeatMonths}`;
+  if (repeatDay === LONGEST_MONTH_DAYS) return [`${monthlyRule};BYMONTHDAY=-1`];
+  // BYSETPOS could select the last of days 28 to 30, but a parser that ignores it shows all three.
+  return [
+    `${monthlyRule};BYMONTHDAY=${repeatDay}`,
+    ...listShortMonthEnds(reminder, repeatDay).map(
+      (date) => `RDATE;VALUE=DATE:${formatDateValue(date)}`,
+    ),
+  ];
 }
 
 function listAlarmLines({ title, leadDays }) {
@@ -92,7 +106,7 @@ export function buildCalendarFile({ reminder, bike, now }, localization) {
     `SUMMARY:${escapeText(reminder.title)}`,
     `DESCRIPTION:${escapeText(description)}`,
     'TRANSP:TRANSPARENT',
-    ...(reminder.repeatMonths ? [`RRULE:${buildRepeatRule(reminder)}`] : []),
+    ...(reminder.repeatMonths ? listRepeatLines(reminder) : []),
     ...(reminder.notify ? listAlarmLines(reminder) : []),
     'END:VEVENT',
     'END:VCALENDAR',

@@ -34,7 +34,7 @@ export function NotesScreen({ route, navigation }) {
         renderItem={(note) => <NoteCard note={note} />}
         empty={
           <EmptyState
-            icon="shield-outline"
+            icon="reader-outline"
             title={t('notes.empty.title')}
             message={t('notes.empty.message')}
             action={addAction}
