@@ -3,6 +3,7 @@ import { memoizeByIdentity } from '../domain/collections';
 import { listReadings, sortNewestFirst } from '../domain/history/odometer';
 import { listWorkshops } from '../domain/history/serviceList';
 import { putWithOdometer, removeWithOdometer } from '../storage/odometer';
+import { saveDocument } from './documents.service';
 import { createId, useBikeRecords, useRecord, useRecords, useTransaction } from './records.service';
 
 const getSortedServices = memoizeByIdentity(sortNewestFirst);
@@ -32,8 +33,19 @@ export function useWorkshops() {
   return services ? getWorkshops(services) : [];
 }
 
-function saveService(transaction, { bikeId, serviceId = createId(), values }) {
-  return putWithOdometer(transaction, 'services', { ...values, id: serviceId, bikeId });
+function saveInvoice(transaction, service, { title, pages, ocrText }) {
+  const { bikeId, date, cost: amount, currency, workshop: vendor } = service;
+  const values = { bikeId, category: 'invoice', title, date, amount, currency, vendor };
+  return saveDocument(transaction, { values, pages, ocrText });
+}
+
+/** An `invoice`, `{ title, pages, ocrText }`, becomes a new document that the entry links. */
+async function saveService(transaction, { bikeId, serviceId = createId(), values, invoice }) {
+  const service = { ...values, id: serviceId, bikeId };
+  const documentId = invoice
+    ? (await saveInvoice(transaction, service, invoice)).id
+    : service.documentId;
+  return putWithOdometer(transaction, 'services', { ...service, documentId });
 }
 
 const saveReading = (transaction, { bikeId, readingId = createId(), values }) =>

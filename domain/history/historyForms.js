@@ -6,7 +6,6 @@ export const defineServiceRules = (rule) => ({
   currency: rule.selection(),
   workshop: rule.text(),
   notes: rule.longText(),
-  documentId: rule.selection(),
 });
 
 export const defineReadingRules = (rule) => ({
@@ -14,27 +13,11 @@ export const defineReadingRules = (rule) => ({
   date: rule.date({ isRequired: true }),
 });
 
-const SERVICE_FIELDS_BY_DOCUMENT_FIELD = {
-  date: 'date',
-  amount: 'cost',
-  currency: 'currency',
-  vendor: 'workshop',
-};
-const FIELD_PAIRS = Object.entries(SERVICE_FIELDS_BY_DOCUMENT_FIELD);
-
-/** Returns the values that a service entry shares with its invoice, under the document's names. */
-export const toDocumentValues = (serviceValues) =>
-  Object.fromEntries(
-    FIELD_PAIRS.map(([documentField, serviceField]) => [
-      documentField,
-      serviceValues[serviceField],
-    ]),
-  );
-
-/** The inverse of toDocumentValues. Fields missing from `documentValues` are left out. */
-export const toServiceValues = (documentValues) =>
-  Object.fromEntries(
-    FIELD_PAIRS.filter(([documentField]) => documentField in documentValues).map(
-      ([documentField, serviceField]) => [serviceField, documentValues[documentField]],
-    ),
-  );
+/** Returns the service entry values that `document` holds. */
+export function getValuesFromDocument({ date, amount, currency, vendor }, bike) {
+  return {
+    ...(date && { date }),
+    ...(amount !== null && { cost: amount, currency: currency ?? bike.currency }),
+    ...(vendor && { workshop: vendor }),
+  };
+}

@@ -6,6 +6,9 @@ import { findLatestReading } from './odometer';
 
 // Below this, rounding to cents would distort the cost per km or mile.
 const MIN_AMOUNT_PER_UNIT = 0.05;
+const MIN_CHART_YEAR_COUNT = 3;
+// Over a longer span, such as after a mistyped year, empty years are left out.
+const MAX_CHART_YEAR_COUNT = 30;
 
 /** An imported entry may have a cost without a currency. */
 export const getServiceCurrency = (service, bike) => service.currency ?? bike.currency;
@@ -41,13 +44,20 @@ function addRatios(totals) {
   }));
 }
 
-/** Returns `{ year, amount, ratio }` for each year that has costs, oldest first. */
-export const sumCostsByYear = (costs) =>
-  addRatios(
-    [...groupBy(costs, (cost) => getYear(cost.date))]
-      .map(([year, group]) => ({ year, amount: sumCosts(group) }))
-      .sort((left, right) => left.year - right.year),
-  );
+function listChartYears(yearsWithCosts) {
+  const lastYear = Math.max(...yearsWithCosts);
+  const yearCount = Math.max(lastYear - Math.min(...yearsWithCosts) + 1, MIN_CHART_YEAR_COUNT);
+  if (yearCount > MAX_CHART_YEAR_COUNT)
+    return [...yearsWithCosts].sort((left, right) => left - right);
+  return Array.from({ length: yearCount }, (_value, index) => lastYear - yearCount + 1 + index);
+}
+
+/** Returns `{ year, amount, ratio }` per year, oldest first, including years without costs. */
+export function sumCostsByYear(costs) {
+  const costsByYear = groupBy(costs, (cost) => getYear(cost.date));
+  const years = listChartYears([...costsByYear.keys()]);
+  return addRatios(years.map((year) => ({ year, amount: sumCosts(costsByYear.get(year) ?? []) })));
+}
 
 /** Returns `{ type, amount, ratio }` for each type that has costs, largest first. */
 export const sumCostsByType = (costs) =>

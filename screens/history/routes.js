@@ -1,3 +1,4 @@
+import { LinkDocumentScreen } from './editor/LinkDocumentScreen';
 import { ServiceEditorScreen } from './editor/ServiceEditorScreen';
 import { ReadingsScreen } from './odometer/ReadingsScreen';
 import { ServiceHistoryScreen } from './ServiceHistoryScreen';
@@ -5,5 +6,6 @@ import { ServiceHistoryScreen } from './ServiceHistoryScreen';
 export const historyRoutes = {
   ServiceHistory: ServiceHistoryScreen,
   ServiceEditor: ServiceEditorScreen,
+  LinkDocument: LinkDocumentScreen,
   Readings: ReadingsScreen,
 };

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { EmptyState } from '../../components/display/EmptyState';
+import { Notice } from '../../components/display/Notice';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { listTimelineItems } from '../../domain/timeline/listTimelineItems';
@@ -81,6 +82,10 @@ function Timeline({ title, bike, entries, navigation }) {
       renderItem={renderItem}
       hasItemGap={false}
       listProps={{ ref: listRef, getItemType }}
+      header={
+        entries.length > 0 &&
+        presentTypes.length === 0 && <Notice message={t('timeline.empty.message')} />
+      }
       empty={
         <EmptyState
           icon="git-commit-outline"

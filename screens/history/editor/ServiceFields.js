@@ -6,7 +6,6 @@ import { DateField } from '../../../components/fields/DateField';
 import { MoneyField } from '../../../components/fields/MoneyField';
 import { DistanceField } from '../../../components/fields/NumberField';
 import { TextField } from '../../../components/fields/TextField';
-import { SERVICE_TYPE_ICONS } from '../../../constants/icons';
 import { SERVICE_TYPES } from '../../../domain/schemas/serviceEntry';
 import { useReadings, useWorkshops } from '../../../services/history.service';
 import { useHistoryHints } from '../useHistoryHints';
@@ -26,7 +25,6 @@ export function ServiceFields({ editor, bikeId, serviceId }) {
   const typeOptions = SERVICE_TYPES.map((type) => ({
     value: type,
     label: t(`common.serviceTypes.${type}`),
-    icon: SERVICE_TYPE_ICONS[type],
   }));
   const getFieldProps = (name) => ({
     control: editor.control,

@@ -35,8 +35,10 @@ export function YearChart({ costs, currency }) {
           aria-label={`${year}: ${formatMoney(amount, currency)}`}
           style={styles.column}
         >
-          <Text variant="caption">{formatRoundedMoney(amount, currency)}</Text>
-          <View style={[styles.bar, { height: ratio * MAX_BAR_HEIGHT }]} />
+          {amount !== 0 && <Text variant="caption">{formatRoundedMoney(amount, currency)}</Text>}
+          <View
+            style={[styles.bar, ratio > 0 ? { height: ratio * MAX_BAR_HEIGHT } : styles.emptyBar]}
+          />
           <Text variant="caption">{year}</Text>
         </View>
       ))}
@@ -45,13 +47,14 @@ export function YearChart({ costs, currency }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center', gap: spacing.md },
+  columns: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
   column: { flexGrow: 1, minWidth: 40, alignItems: 'center', gap: spacing.xs },
   bar: {
     alignSelf: 'stretch',
-    minHeight: 2,
+    minHeight: spacing.xs,
     borderTopLeftRadius: BAR_RADIUS,
     borderTopRightRadius: BAR_RADIUS,
     backgroundColor: colors.accent,
   },
+  emptyBar: { backgroundColor: colors.navyLight },
 });

@@ -1,3 +1,4 @@
+import { addService, getOdometerTile } from '../support/historySteps';
 import { openEmptySection, openSampleBike, openSampleSection } from './openers';
 
 const openHistory = (app) => openSampleSection(app, 'ServiceHistory');
@@ -20,7 +21,7 @@ async function openNewEntry(app) {
 
 async function openReadingDialog(app) {
   await openSampleBike(app);
-  await app.getButton(new RegExp(`${app.t('bike.fields.odometerKm')}$`)).click();
+  await getOdometerTile(app).click();
 }
 
 async function openReadings(app) {
@@ -33,10 +34,7 @@ export const historyScenes = {
   'service-history': openHistory,
   async 'service-history-first'(app) {
     await openEmptySection(app, 'ServiceHistory');
-    await app.tapButton(app.t('history.add'));
-    await app.fillFields({ [app.t('history.fields.cost')]: '79' });
-    await app.tapSave();
-    await app.getText(app.t('history.summary.total')).waitFor();
+    await addService(app, { cost: '79' });
   },
   async 'service-history-types'(app) {
     await openHistory(app);
@@ -56,6 +54,15 @@ export const historyScenes = {
       [app.t('history.fields.odometerKm')]: '421',
       [app.t('history.fields.cost')]: '-12',
     });
+  },
+  async 'service-link-document'(app) {
+    await openNewEntry(app);
+    await app.tapButton(app.t('history.document.link'));
+  },
+  async 'service-editor-linked'(app) {
+    await openNewEntry(app);
+    await app.tapButton(app.t('history.document.link'));
+    await app.getButton(/48[.,]90/).click();
   },
   async 'service-delete'(app) {
     await openChainEntry(app);
