@@ -1,1 +1,4 @@
-export const checklistRoutes = {};
+import { ChecklistScreen } from './ChecklistScreen';
+import { ChecklistsScreen } from './ChecklistsScreen';
+
+export const checklistRoutes = { Checklists: ChecklistsScreen, Checklist: ChecklistScreen };
