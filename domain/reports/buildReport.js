@@ -90,7 +90,7 @@ const listTimelineSections = ({ dossier }, title, context) => [
 
 function listIncidentSections({ dossier, incident, options, attachedDocuments }, title, context) {
   const { t, formatters } = context;
-  // A report is passed on, and a key number is enough to order a key.
+  // A report is passed on, so it omits the fields that can hold a key number or a combination.
   const bike = { ...dossier.bike, keyNumber: null, lock: null, customFields: null };
   const photos = sortPhotos(dossier.photos.filter((photo) => incident.photoIds.includes(photo.id)));
   const policies = dossier.notes.filter((note) => options.policy && note.kind === 'insurance');

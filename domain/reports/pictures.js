@@ -3,7 +3,7 @@
 
 // The pixel limits that give each size's box on the page about 240 dpi.
 export const PICTURE_LIMITS = {
-  cover: { maxWidth: 1100, maxHeight: 780 },
+  cover: { maxWidth: 1040, maxHeight: 780 },
   large: { maxWidth: 850, maxHeight: 640 },
   small: { maxWidth: 560, maxHeight: 420 },
   page: { maxWidth: 1500, maxHeight: 2000 },

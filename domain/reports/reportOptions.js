@@ -4,6 +4,9 @@ import { joinParts } from '../text';
 
 const TRANSFER_DEFAULTS = { price: true, seller: false, keyNumber: false, privateNotes: false };
 
+// An undated document ranks behind one from around the purchase, and ahead of much later ones.
+const UNDATED_DISTANCE_DAYS = 30;
+
 const getDocumentOptionKey = (document) => `document:${document.id}`;
 
 const describeOption = (key, isOnByDefault, t) => ({
@@ -18,7 +21,9 @@ function rankPurchaseDocuments({ bike, documents, services }) {
   const hasPrice = ({ amount }) => Number(amount !== null && amount === bike.purchasePrice);
   const isInvoice = ({ category }) => Number(category === 'invoice');
   const countDaysFromPurchase = ({ date }) =>
-    date && bike.purchaseDate ? Math.abs(countDaysBetween(bike.purchaseDate, date)) : 0;
+    date && bike.purchaseDate
+      ? Math.abs(countDaysBetween(bike.purchaseDate, date))
+      : UNDATED_DISTANCE_DAYS;
   return listPurchaseDocuments(documents, services).sort(
     (left, right) =>
       hasPrice(right) - hasPrice(left) ||

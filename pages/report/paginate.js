@@ -2,21 +2,25 @@ import { splitBlock } from './splitBlock';
 
 // Room for a block's padding and line spacing below the last glyphs that stay on the page.
 const SPLIT_MARGIN_PX = 28;
-// With less room than this, a block that has to be split starts on the next page.
-const MIN_FIRST_PART_HEIGHT_PX = 320;
+// How much of a page may stay empty to keep a small group together, or to start a long text afresh.
+const MAX_UNUSED_HEIGHT_PX = 260;
+const MAX_SMALL_GROUP_BLOCK_COUNT = 8;
 
 const getBounds = (element) => element.getBoundingClientRect();
 
 const measureHeight = (elements) =>
   elements.reduce((height, element) => height + getBounds(element).height, 0);
 
-/** Groups each block with the subheading before it, so that no page ends in a subheading. */
+const isSubheading = (block) => block.matches('.subheading');
+
+/** Returns the blocks of `section` in groups. Each subheading starts a new one. */
 function groupBlocks(section) {
-  return [...section.querySelectorAll(':scope > .block:not(.subheading)')].map((block) =>
-    block.previousElementSibling?.matches('.subheading')
-      ? [block.previousElementSibling, block]
-      : [block],
-  );
+  const groups = [];
+  for (const block of section.querySelectorAll('.block')) {
+    if (groups.length === 0 || isSubheading(block)) groups.push([]);
+    groups.at(-1).push(block);
+  }
+  return groups;
 }
 
 /**
@@ -47,7 +51,7 @@ export function paginate(sections, addPage) {
     if (contentArea.querySelector('.block') === blocks[0]) return false;
     const { height, bottom } = getBounds(contentArea);
     const fitsOnOnePage = measureHeight([sectionPart.firstElementChild, ...blocks]) <= height;
-    return fitsOnOnePage || bottom - getBounds(blocks[0]).top < MIN_FIRST_PART_HEIGHT_PX;
+    return fitsOnOnePage || bottom - getBounds(blocks[0]).top < MAX_UNUSED_HEIGHT_PX;
   }
 
   function flowAcrossPages(block) {
@@ -66,8 +70,24 @@ export function paginate(sections, addPage) {
     blocks.forEach(flowAcrossPages);
   }
 
+  function keepSmallGroupTogether(blocks) {
+    if (blocks.length > MAX_SMALL_GROUP_BLOCK_COUNT) return;
+    sectionPart.append(...blocks);
+    const isSmall = measureHeight(blocks) < MAX_UNUSED_HEIGHT_PX;
+    if (isSmall && isOverflowing(blocks.at(-1))) moveToNextPage(blocks);
+    blocks.forEach((block) => block.remove());
+  }
+
+  function placeGroup(blocks) {
+    keepSmallGroupTogether(blocks);
+    // No page ends in a subheading.
+    const leadingCount = isSubheading(blocks[0]) ? 2 : 1;
+    placeBlocks(blocks.slice(0, leadingCount));
+    for (const block of blocks.slice(leadingCount)) placeBlocks([block]);
+  }
+
   for (const section of sections) {
     startSectionPart(section);
-    groupBlocks(section).forEach(placeBlocks);
+    groupBlocks(section).forEach(placeGroup);
   }
 }

@@ -74,7 +74,7 @@ function splitFactsIntoRows(facts) {
 
 const renderFactRow = (facts) =>
   renderBlock(
-    isLongFact(facts[0]) ? 'facts ruled' : 'facts ruled three-columns',
+    facts.length === 1 ? 'facts ruled' : 'facts ruled three-columns',
     facts.map(
       ({ label, value }) => markup`<div><p class="label">${label}</p>${renderText(value)}</div>`,
     ),

@@ -44,12 +44,12 @@ const PAGE_STYLES = `
 const COVER_STYLES = `
 .cover-section .block { background: ${navy}; color: ${paper}; padding: 0 24px 20px; }
 .cover-section .label { color: ${textOnNavy}; }
-.cover-section .cover-title { padding-top: 22px; border-radius: 16px 16px 0 0; margin-bottom: -1px; }
+.cover-section .cover-title { padding-top: 22px; border-radius: 16px 16px 0 0; margin-bottom: -4px; }
 .cover-kind { font-size: 14px; font-weight: 700; color: ${accent}; }
 .cover-section h1 { font-size: 36px; line-height: 46px; }
 .cover-subtitle { font-size: 15px; line-height: 22px; color: ${textOnNavy}; }
-.cover-section .with-figures { --columns: 440px minmax(0, 1fr); column-gap: 24px; }
-.cover-section .picture { height: 310px; background: ${navyLight}; }
+.cover-section .with-figures { --columns: 416px minmax(0, 1fr); column-gap: 32px; }
+.cover-section .picture { height: 312px; background: ${navyLight}; }
 .cover-section .picture svg { width: 100%; height: 100%; padding: 16px; }
 .cover-figures { display: flex; flex-direction: column; justify-content: center; gap: 22px; }
 .cover-section strong { display: block; }

@@ -5,15 +5,11 @@ const MAX_LARGE_PHOTO_COUNT = 12;
 export function buildPhotoSection(photos, { t, formatters }) {
   if (photos.length === 0) return null;
   const size = photos.length > MAX_LARGE_PHOTO_COUNT ? 'small' : 'large';
-  const pictures = photos.map((photo) => ({
-    attachment: photo,
-    size,
-    title: photo.caption,
-    detail: joinParts([
-      photo.subject && t(`common.photoSubjects.${photo.subject}`),
-      formatters.formatDate(photo.takenAt),
-    ]),
-  }));
+  const pictures = photos.map((photo) => {
+    const subject = photo.subject && t(`common.photoSubjects.${photo.subject}`);
+    const detail = joinParts([photo.caption && subject, formatters.formatDate(photo.takenAt)]);
+    return { attachment: photo, size, title: photo.caption || subject, detail };
+  });
   return { type: 'pictures', title: t('bike.sections.Photos'), pictures };
 }
 
@@ -24,7 +20,7 @@ export function buildProofOfPurchaseSection(attachedDocuments, { t }) {
       ...page,
       size: 'page',
       title: document.title,
-      detail: t('reports.sheet', { sheetNumber: index + 1, pageCount }),
+      detail: pageCount > 1 && t('reports.sheet', { sheetNumber: index + 1, pageCount }),
     })),
   );
   if (pictures.length === 0) return null;

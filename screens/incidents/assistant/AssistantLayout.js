@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
-import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { MAX_TITLE_SCALE, ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SplitRow } from '../../../components/layout/SplitRow';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { ASSISTANT_STEPS } from '../../../domain/incidents/incidentForm';
@@ -30,7 +30,7 @@ function StepHeading({ step, bikeName }) {
   );
 }
 
-/** One step on a round-topped sheet below a navy header, ending in the disclaimer. */
+/** One step on a round-topped sheet. The disclaimer ends it, and its short form stays in view. */
 export function AssistantLayout({ step, bikeName, actions, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -40,6 +40,13 @@ export function AssistantLayout({ step, bikeName, actions, footer, children }) {
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={styles.column}>
         <ScreenHeader title={t('bike.exports.assistant.label')} actions={actions} />
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.shortDisclaimer}
+        >
+          {t('incidents.assistant.disclaimer')}
+        </Text>
       </View>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <KeyboardAwareScrollView
@@ -69,9 +76,10 @@ export function AssistantLayout({ step, bikeName, actions, footer, children }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.navy },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  shortDisclaimer: { marginTop: -spacing.sm, paddingHorizontal: spacing.page, textAlign: 'center' },
   sheet: {
     flex: 1,
-    marginTop: spacing.xs,
+    marginTop: spacing.lg,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,

@@ -22,6 +22,8 @@ function TimestampFields({ control, field, values }) {
   const { formatTime } = useFormatters();
   const [dateInput, timeInput] = getTimestampInputs(field);
   const timestamp = joinTimestamp(values, field);
+  // Shown where the clock has 12 hours, so that a missing "pm" is noticed.
+  const localTime = timestamp && formatTime(timestamp);
   const hintKey = getTimeHint(values, field, getTimestamp());
   const label = t(`incidents.timeLabels.${field}`);
 
@@ -40,7 +42,7 @@ function TimestampFields({ control, field, values }) {
             placeholder={t('incidents.placeholders.time')}
             keyboardType={DATE_KEYBOARD_TYPE}
             autoCorrect={false}
-            helpText={timestamp && formatTime(timestamp)}
+            helpText={localTime !== values[timeInput] && localTime}
           />
         </View>
       </View>

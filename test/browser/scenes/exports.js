@@ -1,9 +1,16 @@
 import { capturePrintJob } from '../support/printedPdf';
-import { openSampleIncident } from './incidents';
+import { openOnlyIncident } from './incidents';
 import { openBareBike, openSampleBike } from './openers';
 
-/** From Bike detail. `kind` is 'full', 'transfer' or 'timeline'. */
-export const openExport = (app, kind) => app.tapRow(app.t(`bike.exports.${kind}.label`));
+/** From Bike detail to a preview. The `kind` 'report' opens that of the bike's only incident. */
+export async function openExport(app, kind) {
+  if (kind !== 'report') {
+    await app.tapRow(app.t(`bike.exports.${kind}.label`));
+    return;
+  }
+  await openOnlyIncident(app);
+  await app.tapButton(app.t('incidents.openReport'));
+}
 
 const openSampleExport = (kind) => async (app) => {
   await openSampleBike(app);
@@ -15,10 +22,7 @@ export const previewScenes = {
   'export-full': openSampleExport('full'),
   'export-transfer': openSampleExport('transfer'),
   'export-timeline': openSampleExport('timeline'),
-  async 'export-report'(app) {
-    await openSampleIncident(app);
-    await app.tapButton(app.t('incidents.openReport'));
-  },
+  'export-report': openSampleExport('report'),
 };
 
 export const exportScenes = {

@@ -21,9 +21,16 @@ export async function recordBareTheft(app) {
   await app.getButton(app.t('incidents.status.stolen.action')).waitFor();
 }
 
-export async function openSampleIncident(app) {
-  await openSampleSection(app, 'Incidents');
-  await app.tapRow(app.t('common.incidentKinds.damage'));
+/** From Bike detail. */
+export async function openOnlyIncident(app) {
+  await app.openSection('Incidents');
+  const getCard = (kind) => app.getRow(app.t(`common.incidentKinds.${kind}`));
+  await getCard('damage').or(getCard('theft')).click();
+}
+
+async function openSampleIncident(app) {
+  await openSampleBike(app);
+  await openOnlyIncident(app);
 }
 
 async function openSampleIncidentEditor(app) {
