@@ -96,7 +96,7 @@ test.describe('with the location permission granted', () => {
     await deferPosition(page);
     await app.tapButton('Save current location');
     await app.goBack();
-    await app.getRow('Timeline').waitFor();
+    await app.getByRole('heading', 'Commuter').waitFor();
     await page.clock.fastForward(20_000);
 
     await expect(app.getText(/took too long/)).toBeVisible();
