@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/PlatformContext';
+import { useLocale } from '../context/SettingsContext';
 import { getFileExtension, getOutputFormat } from '../domain/attachments/fileTypes';
-import { PAGES_PAPER_SIZE, renderPagesHtml } from '../domain/documents/renderPagesHtml';
+import { renderPagesHtml } from '../domain/documents/renderPagesHtml';
 import { buildFileName } from '../domain/fileNames';
+import { getPaperSize } from '../domain/reports/paperSize';
 import { joinParts } from '../domain/text';
 import { resolveAttachmentUri } from './attachments.service';
+import { encodeImageAsDataUri } from './encodeImageAsDataUri';
 import { shareFileCopy } from './sharing.service';
 
 // About 200 dpi on A4.
@@ -23,25 +26,26 @@ export function useSharePage() {
   });
 }
 
-async function readAsDataUri({ files, images }, page) {
-  const format = getOutputFormat(page);
-  const sourceUri = await resolveAttachmentUri(files, page);
-  const { uri } = await images.resize(sourceUri, { ...PRINTED_PAGE_OPTIONS, format });
-  const base64 = await files.readBase64(uri).finally(() => files.removeTemporaryFile(uri));
-  return `data:image/${format};base64,${base64}`;
+async function encodePage(platform, page) {
+  const uri = await resolveAttachmentUri(platform.files, page);
+  return encodeImageAsDataUri(platform, uri, {
+    ...PRINTED_PAGE_OPTIONS,
+    format: getOutputFormat(page),
+  });
 }
 
 /** Shares `pages`, which are pictures, as one PDF under a name made of `nameParts`. */
 export function useSharePagesAsPdf() {
   const platform = usePlatform();
+  const paperSize = getPaperSize(useLocale().region);
   return useMutation({
     mutationFn: async ({ pages, nameParts }) => {
       const imageUris = [];
       // One at a time, so that only one decoded picture is in memory.
-      for (const page of pages) imageUris.push(await readAsDataUri(platform, page));
+      for (const page of pages) imageUris.push(await encodePage(platform, page));
       await platform.printer.sharePdf({
-        html: renderPagesHtml(joinParts(nameParts), imageUris),
-        paperSize: PAGES_PAPER_SIZE,
+        html: renderPagesHtml(joinParts(nameParts), imageUris, paperSize),
+        paperSize,
         fileName: buildFileName(nameParts, 'pdf'),
       });
     },

@@ -1,10 +1,7 @@
 import { escapeHtml } from '../escapeHtml';
 
-export const PAGES_PAPER_SIZE = { width: 595, height: 842 };
-
-/** An HTML document that prints each of `imageUris` on an A4 page of its own. */
-export function renderPagesHtml(title, imageUris) {
-  const { width, height } = PAGES_PAPER_SIZE;
+/** An HTML document that prints each of `imageUris` on a sheet of its own, sized in points. */
+export function renderPagesHtml(title, imageUris, { width, height }) {
   // Sized from the page's width, since print engines differ in pixels per point. A page that
   // filled the sheet exactly could spill onto a blank one.
   const pageHeightPercent = Math.floor((100 * height) / width) - 1;

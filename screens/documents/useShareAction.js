@@ -3,6 +3,12 @@ import { useDialog } from '../../components/overlays/DialogProvider';
 import { getFileKind } from '../../domain/attachments/fileTypes';
 import { useSharePage, useSharePagesAsPdf } from '../../services/documentSharing.service';
 
+// All pictures of the PDF are in memory at once.
+const MAX_COMBINED_PAGE_COUNT = 30;
+
+const canCombinePages = (pages) =>
+  pages.length <= MAX_COMBINED_PAGE_COUNT && pages.every((page) => getFileKind(page) === 'image');
+
 /** The header action that shares `pages`. With several, it asks which. */
 export function useShareAction(pages, nameParts) {
   const { t } = useTranslation();
@@ -16,7 +22,7 @@ export function useShareAction(pages, nameParts) {
       const share = () => sharePage.mutate({ page, nameParts: [...nameParts, label] });
       return { label, value: share, variant: 'outlined' };
     });
-    if (pages.some((page) => getFileKind(page) !== 'image')) return pageChoices;
+    if (!canCombinePages(pages)) return pageChoices;
     const shareAll = () => sharePagesAsPdf.mutate({ pages, nameParts });
     return [{ label: t('documents.share.allPages'), value: shareAll }, ...pageChoices];
   }

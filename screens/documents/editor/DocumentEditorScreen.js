@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
 import { useEditor } from '../../../components/editor/useEditor';
 import { useParsedValues } from '../../../components/editor/useRecordForm';
@@ -76,11 +77,15 @@ function DocumentEditor({ screenTitle, document, initialValues, bikes, navigatio
     />
   );
 
+  // Saving while a page is being added or rotated would lose that change.
+  const busyProps = pageEditor.isBusy && { footer: <Button label={t('common.save')} isBusy /> };
+
   return (
     <EditorScreen
       editor={editor}
       title={screenTitle}
       actions={pages.length > 0 ? [shareAction] : []}
+      {...busyProps}
     >
       {pages.length > 0 ? (
         <PagesCard pageEditor={pageEditor} scanControls={scanControls} onOpenViewer={openViewer} />

@@ -30,11 +30,14 @@ function RepeatedPageNotice({ edits }) {
   return <Notice tone="accent" message={t('documents.hints.repeatedPage', pageNumbers)} />;
 }
 
-function RemovedTextNotice({ documentId, edits }) {
+function ScannedTextNotice({ documentId, edits }) {
   const { t } = useTranslation();
   const ocrText = resolveScannedText(edits);
   const removedStoredText = useScannedText(ocrText === null ? documentId : null);
-  const isFirstScanRemoved = edits.scan !== null && !documentId && ocrText === undefined;
+  if (ocrText)
+    return <Notice icon="search-outline" message={t('documents.hints.scannedTextKept')} />;
+
+  const isFirstScanRemoved = edits.scan !== null && !documentId;
   if (!removedStoredText && !isFirstScanRemoved) return null;
   return <Notice message={t('documents.hints.scannedTextRemoved')} />;
 }
@@ -45,7 +48,7 @@ export function PageNotices({ documentId, pageEditor: { edits, error } }) {
       <PermissionNotice error={error} />
       <DuplicateFileNotice documentId={documentId} edits={edits} />
       <RepeatedPageNotice edits={edits} />
-      <RemovedTextNotice documentId={documentId} edits={edits} />
+      <ScannedTextNotice documentId={documentId} edits={edits} />
     </>
   );
 }
