@@ -1,3 +1,5 @@
+import { assemblePdf } from '../../dev/sample/paper/assemblePdf';
+
 const PASSWORD_HASH = `<${'ab'.repeat(32)}>`;
 const ENCRYPTION_ENTRIES = `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O ${PASSWORD_HASH} /U ${PASSWORD_HASH} >>`;
 const FONT = '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>';
@@ -39,16 +41,5 @@ export function buildPdf(pages, { isLocked = false } = {}) {
     `<< /Type /Pages /Count ${pages.length} /Kids [${pageReferences.join(' ')}] >>`,
     ...pages.flatMap((page, pageIndex) => listPageObjects(page, getObjectNumber(pageIndex))),
   ];
-
-  let body = '%PDF-1.5\n';
-  let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `<< /Size ${objects.length + 1} /Root 1 0 R ${isLocked ? ENCRYPTION_ENTRIES : ''} >>`;
-  return Buffer.from(
-    `${body}${crossReferences}trailer\n${trailer}\nstartxref\n${body.length}\n%%EOF\n`,
-    'latin1',
-  );
+  return Buffer.from(assemblePdf(objects, isLocked ? ENCRYPTION_ENTRIES : ''), 'latin1');
 }
