@@ -1,34 +1,34 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../context/PlatformContext';
+import { useSettings } from '../context/SettingsContext';
 import { useStore } from '../context/StoreContext';
-import { sortBikes } from '../domain/bikes/bikeList';
-import { storeAttachment } from './attachments.service';
+import { getTimestamp } from '../domain/dates';
+import { saveDocument } from './documents.service';
 import { discardDrafts, prepareDrafts, readPickTarget } from './drafts.service';
 import { addPhotos } from './photos.service';
 import { createId } from './records.service';
 
-async function saveRecoveredDrafts(transaction, { drafts, target, documentTitle }) {
-  // A new document can get its picture before its bike is chosen.
-  const bikes = sortBikes(await transaction.getAll('bikes'));
-  const { id: bikeId } = bikes.find((bike) => bike.id === target.bikeId) ?? bikes[0];
+// The bike editor picks pictures before its bike exists. They must not land on another bike.
+const findOrCreateBike = async (transaction, bikeId, newBikeFields) =>
+  (await transaction.get('bikes', bikeId)) ??
+  transaction.put('bikes', {
+    id: createId(),
+    kind: 'bike',
+    status: 'active',
+    createdAt: getTimestamp(),
+    ...newBikeFields,
+  });
+
+async function saveRecoveredDrafts(transaction, { drafts, target, newBikeFields, documentTitle }) {
+  const { id: bikeId } = await findOrCreateBike(transaction, target.bikeId, newBikeFields);
   if (target.purpose === 'photo') {
     await addPhotos(transaction, { bikeId, drafts, subject: target.subject });
     return { bikeId };
   }
-
-  const pages = [];
-  for (const draft of drafts) pages.push(await storeAttachment(transaction, draft));
-  const [firstPage, ...extraPages] = pages;
-  const { id: documentId } = await transaction.put('documents', {
-    id: createId(),
-    bikeId,
-    category: 'other',
-    title: documentTitle,
-    ...firstPage,
-    extraPages,
-  });
-  return { bikeId, documentId };
+  const values = { bikeId, category: 'other', title: documentTitle };
+  const document = await saveDocument(transaction, { values, pages: drafts });
+  return { bikeId, documentId: document.id };
 }
 
 /**
@@ -39,6 +39,8 @@ export function useRecoverPictures() {
   const { t } = useTranslation();
   const platform = usePlatform();
   const store = useStore();
+  const newBikeFields = { name: t('photos.recovery.bikeName'), currency: useSettings().currency };
+  const documentTitle = t('photos.recovery.documentTitle');
   return useMutation({
     async mutationFn() {
       const pictures = await platform.pickers.recoverPictures();
@@ -46,10 +48,9 @@ export function useRecoverPictures() {
       const target = (await readPickTarget(platform.keyValueStore)) ?? { purpose: 'photo' };
       const drafts = await prepareDrafts(platform, pictures, target.purpose);
       if (drafts.length === 0) return null;
-      const documentTitle = t('photos.recovery.documentTitle');
       return store
         .runTransaction((transaction) =>
-          saveRecoveredDrafts(transaction, { drafts, target, documentTitle }),
+          saveRecoveredDrafts(transaction, { drafts, target, newBikeFields, documentTitle }),
         )
         .finally(() => discardDrafts(platform.files, drafts));
     },

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { usePdfReader } from '../context/PdfReaderContext';
 import { usePlatform } from '../context/PlatformContext';
 import { getFileKind, getOutputFormat } from '../domain/attachments/fileTypes';
-import { ignoreFailure } from '../storage/storeErrors';
 import { resolveThumbnailUri } from '../storage/thumbnails';
 import { FILE_URI_QUERY_KEY } from './attachments.service';
+import { usePdfPageImage } from './documentViewer.service';
 
 // Wide enough for a Garage card, the largest place that shows a thumbnail.
 const THUMBNAIL_OPTIONS = { maxWidth: 720, maxHeight: 1440, quality: 0.8 };
@@ -38,17 +37,6 @@ export function useStoredThumbnailUri(attachment) {
 
 /** The thumbnail of a PDF that is not stored yet. It is removed on unmount. */
 export function useDraftPdfThumbnailUri(pdfUri) {
-  const { files } = usePlatform();
-  const pdfReader = usePdfReader();
-  const [urisByPdf, setUrisByPdf] = useState({});
-
-  useEffect(() => {
-    const rendering = pdfReader.renderPage(pdfUri, 0, PDF_THUMBNAIL_WIDTH);
-    rendering.catch(() => null).then((uri) => setUrisByPdf({ [pdfUri]: uri }));
-    return () => {
-      ignoreFailure(rendering.then(files.removeTemporaryFile));
-    };
-  }, [files, pdfReader, pdfUri]);
-
-  return urisByPdf[pdfUri];
+  const { uri, error } = usePdfPageImage(pdfUri, 0, PDF_THUMBNAIL_WIDTH);
+  return error ? null : uri;
 }
