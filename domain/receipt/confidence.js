@@ -11,11 +11,20 @@ const MIN_RUNNER_UP_SCORE = -2;
 const CLEAR_TEXT_CONFIDENCE = 0.8;
 const MAX_CONFIDENCE = 0.99;
 
-/** Keeps the first entry of each value, up to the limit per field. */
-export const keepTopDistinct = (sortedEntries) =>
+/** Scores `evidence`, whose values are booleans or numbers, by the weights of the same names. */
+export const sumWeights = (evidence, weights) =>
+  Object.keys(evidence).reduce((score, name) => score + Number(evidence[name]) * weights[name], 0);
+
+const keepTopDistinct = (sortedEntries) =>
   [...groupBy(sortedEntries, (entry) => entry.value).values()]
     .slice(0, MAX_SUGGESTIONS_PER_FIELD)
     .map(([first]) => first);
+
+/** Ranks suggestions from several sources by confidence, keeping each field's best few values. */
+export const mergeSuggestions = (suggestions) =>
+  [...groupBy(suggestions, ({ field }) => field).values()].flatMap((group) =>
+    keepTopDistinct(group.sort((left, right) => right.confidence - left.confidence)),
+  );
 
 /**
  * Turns candidates `{ value, score, line, textConfidence, currency? }` into suggestions, best

@@ -1,64 +1,33 @@
-import { buildCalendarDate } from '../dates';
-import { buildRows } from './buildRows';
+import { findAmounts } from './amount/findAmounts';
 import { rankCandidates } from './confidence';
+import { findDates } from './date/findDates';
+import { findFrameNumbers } from './frameNumber/findFrameNumbers';
+import { buildRows } from './layout/buildRows';
+import { findVendors } from './vendor/findVendors';
 
-const matchRows = (rows, pattern, toCandidate) =>
-  rows.flatMap((row) =>
-    [...row.text.matchAll(pattern)]
-      .map((match) => ({ line: row.text, ...toCandidate(match, row.text) }))
-      .filter((candidate) => candidate.value),
-  );
+// Rows past these limits are returned as text, but not searched for values.
+const MAX_ROW_COUNT = 2000;
+const MAX_ROW_LENGTH = 400;
 
-const findDates = (rows, prefersMonthFirst) =>
-  matchRows(
-    rows,
-    /\b(\d\d?)([./-])(\d\d?)\2(\d{4})\b/g,
-    ([, first, separator, second, year], line) => {
-      const [month, day] =
-        prefersMonthFirst && separator !== '.' ? [first, second] : [second, first];
-      return {
-        value: buildCalendarDate(Number(year), Number(month), Number(day)),
-        score: /zahlbar|fällig|due|liefer/i.test(line) ? 0 : 3,
-      };
-    },
-  );
+const joinRows = (rows) => rows.map((row) => row.text).join('\n');
 
-const findAmounts = (rows) =>
-  matchRows(
-    rows,
-    /\b(\d{1,3}(?:[.,]?\d{3}){0,2})[.,](\d\d)(?![.,]?\d)/g,
-    ([, units, cents], line) => ({
-      value: `${units.replace(/\D/g, '')}.${cents}`,
-      score: /\b(gesamt|total|summe)/i.test(line) ? 4 : 0,
-      currency: /€|EUR/.test(line) ? 'EUR' : undefined,
-    }),
-  );
-
-const findVendors = (rows) =>
-  rows
-    .slice(0, 3)
-    .map((row, index) => ({ value: row.cells[0].text, score: 3 - 2 * index, line: row.text }));
-
-const findFrameNumbers = (rows) =>
-  matchRows(
-    rows,
-    /(?:rahmen|frame)[ -]?(?:nummer|number|nr|no)\W{0,3}(\w{5,20})/gi,
-    ([, value]) => ({
-      value: value.toUpperCase(),
-      score: 4,
-    }),
-  );
-
-/** Turns the text boxes of each page into suggestions, best first within each field. */
-export function extractSuggestions(pages, { prefersMonthFirst }) {
-  const rows = pages.flatMap(buildRows);
-  if (rows.length === 0) return [];
-  const text = rows.map((row) => row.text).join('\n');
+/**
+ * Turns positioned text into OcrSuggestion[], best first within each field.
+ *
+ * `pages` holds one array of boxes `{ text, x, y, width, height, angle?, confidence? }` per page,
+ * in any order and unit. A box is axis-aligned, or turned about its centre by `angle` degrees
+ * clockwise. `prefersMonthFirst` only settles dates about which the paper gives no evidence.
+ */
+export function extractSuggestions(pages, { today, prefersMonthFirst }) {
+  const allRows = pages.flatMap(buildRows);
+  if (allRows.length === 0) return [];
+  const rows = allRows.slice(0, MAX_ROW_COUNT).filter((row) => row.text.length <= MAX_ROW_LENGTH);
+  const text = joinRows(rows);
   return [
-    ...rankCandidates('date', findDates(rows, prefersMonthFirst)),
-    ...rankCandidates('amount', findAmounts(rows)),
-    ...rankCandidates('vendor', findVendors(rows)),
-    ...rankCandidates('frameNumber', findFrameNumbers(rows)),
-    { field: 'text', value: text, confidence: 1, source: 'device' },
+    ...rankCandidates('date', findDates(rows, text, { today, prefersMonthFirst })),
+    ...rankCandidates('amount', findAmounts(rows, text)),
+    ...rankCandidates('vendor', findVendors(rows, text)),
+    ...rankCandidates('frameNumber', findFrameNumbers(rows, text)),
+    { field: 'text', value: joinRows(allRows), confidence: 1, source: 'device' },
   ];
 }

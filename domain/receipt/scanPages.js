@@ -1,10 +1,13 @@
 import { MAX_SCANNED_TEXT_LENGTH } from '../../constants/limits';
-import { groupBy } from '../collections';
-import { keepTopDistinct } from './confidence';
+import { runAbortable } from '../runAbortable';
+import { mergeSuggestions } from './confidence';
 import { extractSuggestions } from './extractSuggestions';
 
 /** Pages past this limit are not read. */
 export const MAX_SCANNED_PAGE_COUNT = 10;
+
+/** The width at which to render a PDF page for recognition: about 200 dpi on A4. */
+export const PDF_RENDER_WIDTH_PX = 1650;
 
 const MIN_TEXT_LAYER_LENGTH = 40;
 const MIN_READABLE_CHARACTER_SHARE = 0.5;
@@ -19,18 +22,12 @@ function isUsableTextLayer(boxes) {
   );
 }
 
-function mergeField(field, suggestions) {
-  if (field !== 'text') {
-    return keepTopDistinct(suggestions.sort((left, right) => right.confidence - left.confidence));
-  }
-  const text = suggestions.map((suggestion) => suggestion.value).join('\n');
-  return [{ ...suggestions[0], value: text.slice(0, MAX_SCANNED_TEXT_LENGTH) }];
-}
-
-// React Native's AbortSignal has neither throwIfAborted nor reason.
-function throwIfAborted(signal) {
-  if (signal?.aborted)
-    throw Object.assign(new Error('The scan was aborted'), { name: 'AbortError' });
+function mergePages(suggestions) {
+  const pageTexts = suggestions.filter(({ field }) => field === 'text');
+  const values = mergeSuggestions(suggestions.filter(({ field }) => field !== 'text'));
+  if (pageTexts.length === 0) return values;
+  const text = pageTexts.map(({ value }) => value).join('\n');
+  return [...values, { ...pageTexts[0], value: text.slice(0, MAX_SCANNED_TEXT_LENGTH) }];
 }
 
 /**
@@ -49,8 +46,7 @@ export async function scanPages(pages, { today, prefersMonthFirst, signal, onPro
 
   for (const [pageIndex, page] of scannedPages.entries()) {
     const reportProgress = (fraction) => onProgress?.((pageIndex + fraction) / scannedPages.length);
-    throwIfAborted(signal);
-    const boxes = (await page.readTextBoxes?.()) ?? [];
+    const boxes = await runAbortable(async () => page.readTextBoxes?.() ?? [], signal);
     if (isUsableTextLayer(boxes)) {
       pendingTextLayers.push(boxes);
     } else {
@@ -59,9 +55,6 @@ export async function scanPages(pages, { today, prefersMonthFirst, signal, onPro
     }
     reportProgress(1);
   }
-  throwIfAborted(signal);
   flushTextLayers();
-  return [...groupBy(suggestions, (suggestion) => suggestion.field)].flatMap(([field, group]) =>
-    mergeField(field, group),
-  );
+  return mergePages(suggestions);
 }

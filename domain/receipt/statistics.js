@@ -11,3 +11,26 @@ export function getQuantile(values, fraction) {
 export const getMedian = (values) => getQuantile(values, 0.5);
 
 export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
+/** Returns undefined for no `items`. */
+export function getWeightedMedian(items, getValue, getWeight) {
+  const entries = items
+    .map((item) => ({ value: getValue(item), weight: getWeight(item) }))
+    .sort((left, right) => left.value - right.value);
+  let remainingWeight = sum(entries.map(({ weight }) => weight)) / 2;
+  return entries.find(({ weight }) => (remainingWeight -= weight) <= 0)?.value;
+}
+
+/** Returns the first of `items` with the highest score, or undefined for none. */
+export function maxBy(items, getScore) {
+  let bestItem;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) {
+      bestItem = item;
+      bestScore = score;
+    }
+  }
+  return bestItem;
+}

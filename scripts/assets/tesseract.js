@@ -1,7 +1,9 @@
 import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { build } from 'esbuild';
+import { DEV_DIRECTORY } from '../support/directories';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../dev/public/generated/tesseract');
+export const TESSERACT_DIRECTORY = path.join(DEV_DIRECTORY, 'public/generated/tesseract');
 
 // tesseract.js picks one of the three cores by the browser's WebAssembly features.
 const PACKAGE_FILES = [
@@ -13,10 +15,15 @@ const PACKAGE_FILES = [
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
 ];
 
-/** Copies what tesseract.js would otherwise download from a CDN. */
+/** Copies what tesseract.js would otherwise download from a CDN, and bundles the worker. */
 export async function buildAsset() {
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await mkdir(TESSERACT_DIRECTORY, { recursive: true });
   for (const file of PACKAGE_FILES) {
-    await copyFile(require.resolve(file), path.join(OUTPUT_DIRECTORY, path.basename(file)));
+    await copyFile(require.resolve(file), path.join(TESSERACT_DIRECTORY, path.basename(file)));
   }
+  await build({
+    entryPoints: [path.join(DEV_DIRECTORY, 'browser/ocr/ocrWorker.js')],
+    outdir: TESSERACT_DIRECTORY,
+    bundle: true,
+  });
 }

@@ -1,40 +1,41 @@
+import { Unavailable } from '../../../context/interfaces/OcrEngine';
 import { getToday } from '../../../domain/dates';
-import { extractSuggestions } from '../../../domain/receipt/extractSuggestions';
+import { isMonthFirstLocale } from '../../../domain/input/parseDate';
+import { runAbortable } from '../../../domain/runAbortable';
 
-const ASSET_PATH = '/generated/tesseract';
+const WORKER_URL = '/generated/tesseract/ocrWorker.js';
 
-const rejectOnAbort = (signal) =>
-  new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(signal.reason)));
-
-export function createBrowserOcrEngine() {
-  async function recognize(imageUri, { signal, onProgress } = {}) {
-    const { createWorker } = await import('tesseract.js');
-    const worker = await createWorker('deu', undefined, {
-      workerPath: `${ASSET_PATH}/worker.min.js`,
-      corePath: ASSET_PATH,
-      langPath: ASSET_PATH,
-      logger: ({ status, progress }) => status === 'recognizing text' && onProgress?.(progress),
+const requestSuggestions = (worker, imageUri, onProgress) =>
+  new Promise((resolve, reject) => {
+    worker.onmessage = ({ data: { progress, suggestions, errorMessage } }) => {
+      if (suggestions) resolve(suggestions);
+      else if (errorMessage) reject(new Error(`Text recognition failed: ${errorMessage}`));
+      else onProgress?.(progress);
+    };
+    worker.onerror = () => reject(new Unavailable(`Worker "${WORKER_URL}" failed to start`));
+    worker.postMessage({
+      imageUri,
+      today: getToday(),
+      prefersMonthFirst: isMonthFirstLocale(navigator.language),
     });
+  });
+
+/** Recognises text with tesseract.js in a Web Worker, which starts with the first scan. */
+export function createBrowserOcrEngine() {
+  const idleWorkers = [];
+
+  async function recognize(imageUri, { signal, onProgress } = {}) {
+    const worker = idleWorkers.pop() ?? new Worker(WORKER_URL);
     try {
-      signal?.throwIfAborted();
-      const recognition = worker.recognize(imageUri, {}, { blocks: true, debug: true });
-      const { data } = await Promise.race([recognition, rejectOnAbort(signal)]);
-      const boxes = data.blocks
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-          text,
-          x: x0,
-          y: y0,
-          width: x1 - x0,
-          height: y1 - y0,
-        }));
-      return extractSuggestions([boxes], {
-        today: getToday(),
-        prefersMonthFirst: navigator.language === 'en-US',
-      });
-    } finally {
-      await worker.terminate();
+      const suggestions = await runAbortable(
+        () => requestSuggestions(worker, imageUri, onProgress),
+        signal,
+      );
+      idleWorkers.push(worker);
+      return suggestions;
+    } catch (error) {
+      worker.terminate();
+      throw error;
     }
   }
   return { recognize };

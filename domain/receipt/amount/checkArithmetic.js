@@ -1,0 +1,126 @@
+import { groupBy } from '../../collections';
+import { isPlausibleTax, isTotal } from './findFigures';
+
+const MAX_ADJUSTMENT_COUNT = 4;
+const MAX_FIGURES_PER_ROLE = 12;
+const TAX_RATE_PATTERN = /(?:^|[^\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
+const ADJUSTMENT_SIGNS = {
+  tax: [1, 0],
+  surcharge: [1],
+  discount: [-1, 0],
+  deposit: [-1],
+  payment: [-1],
+  rounding: [1, -1],
+  net: [0, 1],
+  subtotal: [0, 1],
+};
+const UNKNOWN_SIGNS = [1, -1];
+
+const isPrepayment = ({ role }) => role === 'deposit' || role === 'payment';
+
+const isSum = (figure) => isTotal(figure) || figure.role === 'subtotal' || figure.role === 'net';
+
+function canReach(difference, [adjustment, ...remaining]) {
+  if (!adjustment) return difference === 0;
+  return (ADJUSTMENT_SIGNS[adjustment.role] ?? UNKNOWN_SIGNS).some((sign) =>
+    canReach(difference - sign * adjustment.cents, remaining),
+  );
+}
+
+// Finds each total that follows from an earlier sum and the rows between the two.
+function listDerivations(figures) {
+  const column = [...groupBy(figures, (figure) => figure.row).values()].map(
+    (group) => group[group.length - 1],
+  );
+  return column.flatMap((result, resultIndex) => {
+    if (!isTotal(result)) return [];
+    const earlier = column.slice(Math.max(0, resultIndex - MAX_ADJUSTMENT_COUNT - 1), resultIndex);
+    return earlier
+      .map((base, index) => ({ base, result, adjustments: earlier.slice(index + 1) }))
+      .filter(
+        ({ base, adjustments }) =>
+          isSum(base) &&
+          base.cents !== result.cents &&
+          canReach(result.cents - base.cents, adjustments),
+      );
+  });
+}
+
+function listTaxRates(text) {
+  const rates = [...text.matchAll(TAX_RATE_PATTERN)].map(([, rate]) =>
+    Number(rate.replace(',', '.')),
+  );
+  return [...new Set(rates)]
+    .filter((rate) => rate > 0 && isPlausibleTax(rate, 100))
+    .slice(0, MAX_FIGURES_PER_ROLE);
+}
+
+/**
+ * Returns the total of a receipt on which it is illegible, as a figure, if payment minus change
+ * and net plus tax both give it.
+ */
+export function inferMissingTotal(figures) {
+  const findLast = (role) => figures.filter((figure) => figure.role === role).pop();
+  const [payment, change] = [findLast('payment'), findLast('change')];
+  if (!payment || !change) return [];
+  const cents = payment.cents - change.cents;
+  const printedCents = new Set(figures.map((figure) => figure.cents));
+  const isNetPlusTax = [...printedCents].some(
+    (tax) => printedCents.has(cents - tax) && isPlausibleTax(tax, cents - tax),
+  );
+  return isNetPlusTax && !printedCents.has(cents)
+    ? [{ ...change, cents, role: 'total', isInferred: true }]
+    : [];
+}
+
+/** Returns a function that tells how an amount in cents fits the sums printed on the paper. */
+export function createArithmeticCheck(figures, text) {
+  const listCents = (matches) =>
+    figures
+      .filter(matches)
+      .slice(-MAX_FIGURES_PER_ROLE)
+      .map(({ cents }) => cents);
+  const printedCents = new Set(figures.map(({ cents }) => cents));
+  const taxes = listCents(({ role }) => role === 'tax');
+  const changes = listCents(({ role }) => role === 'change');
+  const payments = listCents(({ role }) => role === 'payment');
+  const totals = listCents(isTotal);
+  const sums = listCents(isSum);
+  const taxRates = listTaxRates(text);
+  const derivations = groupBy(listDerivations(figures), ({ adjustments }) =>
+    adjustments.some(isPrepayment),
+  );
+  const collectCents = (hasPrepayment, side) =>
+    new Set((derivations.get(hasPrepayment) ?? []).map((derivation) => derivation[side].cents));
+  const [derived, superseded] = [collectCents(false, 'result'), collectCents(false, 'base')];
+  const [remainders, prepaidTotals] = [collectCents(true, 'result'), collectCents(true, 'base')];
+
+  const listIncludedTaxes = (gross) => [
+    ...taxRates
+      .map((rate) => Math.round((gross * rate) / (100 + rate)))
+      .filter((tax) => printedCents.has(tax)),
+    ...taxes.filter((tax) => printedCents.has(gross - tax) && isPlausibleTax(tax, gross - tax)),
+  ];
+  const hasTaxAdded = (net) =>
+    taxRates
+      .map((rate) => Math.round((net * rate) / 100))
+      .some((tax) => printedCents.has(tax) && printedCents.has(net + tax));
+  const partsOfTotals = new Set(
+    totals.flatMap((total) => listIncludedTaxes(total).flatMap((tax) => [tax, total - tax])),
+  );
+
+  return (cents) => ({
+    includesTax: listIncludedTaxes(cents).length > 0,
+    isNetOrTax: partsOfTotals.has(cents) || hasTaxAdded(cents),
+    isDerived: derived.has(cents) || prepaidTotals.has(cents),
+    isSuperseded: superseded.has(cents),
+    isRemainder: remainders.has(cents),
+    leavesChange: changes.some((change) => printedCents.has(cents + change)),
+    isTendered: changes.some(
+      (change) =>
+        sums.includes(cents - change) ||
+        (cents === Math.max(...payments) && cents % 100 === 0 && !sums.includes(cents)),
+    ),
+    isDwarfed: sums.filter((sum) => sum > 3 * cents).length > sums.length / 3,
+  });
+}

@@ -1,0 +1,77 @@
+import { foldText } from '../../text';
+import { joinSpacedLetters } from '../labels';
+import { findCellAbove } from '../layout/rowLookup';
+import {
+  INTRODUCTION_PATTERN,
+  LEGAL_FORM_PATTERN,
+  POSTCODE_PATTERN,
+  SELLER_LABEL_PATTERN,
+  STREET_PATTERN,
+} from './vocabulary';
+
+const MAX_NAME_LENGTH = 70;
+const MAX_ORNAMENT_CONFIDENCE = 0.6;
+const PART_SEPARATOR_PATTERN = / ?[·•|»«] ?| [-–—*+:] (?=.*\d)|, (?=.*\d)/;
+const CONTINUATION_PATTERN = /^(&|and |und |\(\w{1,8}\)|co\b)/i;
+const GENERIC_NAME_PATTERN =
+  /^(trading|enterprises?|marketing|holdings?|group|services|handels|vertriebs|company)?$/;
+
+/** Reduces a name to the letters and digits that identify it, without its legal form. */
+export const getNameKey = (name) =>
+  foldText(name.replace(LEGAL_FORM_PATTERN, '')).replace(/[^a-z0-9]/g, '');
+
+function cutAfterLegalForm(text) {
+  const legalForm = text.match(LEGAL_FORM_PATTERN);
+  return legalForm ? text.slice(0, legalForm.index + legalForm[0].length) : text;
+}
+
+function cleanName(text) {
+  const [firstPart] = joinSpacedLetters(text)
+    .replace(SELLER_LABEL_PATTERN, '')
+    .replace(INTRODUCTION_PATTERN, '')
+    .replace(/^[^A-Za-z0-9À-ž]+/, '')
+    .split(PART_SEPARATOR_PATTERN);
+  return cutAfterLegalForm(firstPart)
+    .replace(/ ?[({][^)]*\d{4}.*$| (tax )?(invoice|receipt|rechnung|quittung)$/i, '')
+    .replace(/[^A-Za-z0-9À-ž.)]{1,20}$/, '');
+}
+
+// A logo or a row of stars beside the name is read as a short word with little confidence.
+function removeOrnament({ row, start, end }) {
+  const spans = row.spans.filter((span) => span.start >= start && span.end <= end);
+  const isOrnament = ({ text, confidence }) =>
+    confidence < MAX_ORNAMENT_CONFIDENCE && text.length <= 4 && !/^[A-Z0-9][\w/]/.test(text);
+  const words = spans.filter((span) => !isOrnament(span));
+  return words.length > 0 ? row.text.slice(words[0].start, words[words.length - 1].end) : '';
+}
+
+// A name wraps where one line ends in "&", or the next could not stand alone.
+function findFirstLine(cell, name) {
+  const above = findCellAbove(cell);
+  if (!above) return null;
+  const wraps =
+    /(&|\band|\bund)$/i.test(above.text) ||
+    CONTINUATION_PATTERN.test(cell.text) ||
+    GENERIC_NAME_PATTERN.test(getNameKey(name));
+  return wraps && !/\d{3}/.test(above.text + name) ? above : null;
+}
+
+function readName(cell) {
+  const ownName = cleanName(removeOrnament(cell));
+  if (!/[A-Za-z]{2}/.test(ownName) || ownName.length > MAX_NAME_LENGTH) return [];
+  const firstLine = findFirstLine(cell, ownName);
+  const name = firstLine ? cleanName(`${firstLine.text} ${cell.text}`) : ownName;
+  const remainder = cell.row.text.slice(cell.start + ownName.length);
+  return {
+    name,
+    key: getNameKey(name),
+    cell,
+    firstCell: firstLine ?? cell,
+    // The one-line return address above the window of a letter.
+    isSenderLine: STREET_PATTERN.test(remainder) && POSTCODE_PATTERN.test(remainder),
+  };
+}
+
+/** Returns the text of each cell that could be a name, cut free of labels, addresses and ornament. */
+export const findNames = (rows) =>
+  rows.flatMap((row) => row.cells.flatMap((cell) => readName({ ...cell, row })));
