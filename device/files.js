@@ -126,13 +126,20 @@ export function createDeviceFiles() {
 
   async function openWriter(file) {
     await writeFile(file, '', 'utf8');
+    let byteCount = 0;
     return {
       async append(content, encoding) {
         const bytes =
           encoding === 'base64' ? await decodeBase64(content) : new TextEncoder().encode(content);
         await detectFullDisk(file, bytes.length, () => appendBytes(file, bytes));
+        byteCount += bytes.length;
       },
-      close: async () => file.uri,
+      async close() {
+        // Android may clear the cache at any time, and the next append starts a new file.
+        if (file.size !== byteCount) throw new Error(`File "${file.uri}" lost appended content`);
+        return file.uri;
+      },
+      discard: async () => file.delete(),
     };
   }
 

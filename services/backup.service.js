@@ -11,6 +11,8 @@ import { exportBackup } from '../storage/backup/exportBackup';
 import { importBackup } from '../storage/backup/importBackup';
 import { inspectBackup } from '../storage/backup/inspectBackup';
 import { planImport } from '../storage/backup/planImport';
+import { FILE_URI_QUERY_KEY } from './attachments.service';
+import { useRequestNotificationPermission } from './notifications.service';
 import { usePreference, useSavePreference, useSaveSettings } from './settings.service';
 import { showSuccessToast } from './toast.service';
 
@@ -18,6 +20,9 @@ const LAST_BACKUP_KEY = 'lastBackupAt';
 const NUDGE_BASELINE_KEY = 'backupNudgeBaseline';
 const NUDGE_COMMIT_COUNT = 20;
 const commitCountSchema = z.int();
+
+const needsNotification = ({ state, notify, dueDate }) =>
+  state === 'open' && notify && dueDate !== null;
 
 /** Returns undefined while it loads, and null if no backup was ever exported. */
 export const useLastBackupTime = () => usePreference(LAST_BACKUP_KEY, timestamp);
@@ -98,6 +103,7 @@ export function useImportBackup({ confirmSize, requestMode }) {
   const { files, pickers } = usePlatform();
   const store = useStore();
   const queryClient = useQueryClient();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const saveSettings = useSaveSettings();
   const resetNudge = useResetBackupNudge();
   const { step, runStep } = useCancellableStep();
@@ -109,13 +115,15 @@ export function useImportBackup({ confirmSize, requestMode }) {
 
   async function applyBackup(backup, mode, progressOptions) {
     // The import can bring back a deleted file, whose cached uri and thumbnail are gone.
-    queryClient.removeQueries({ type: 'inactive' });
+    queryClient.removeQueries({ queryKey: FILE_URI_QUERY_KEY, type: 'inactive' });
     await importBackup({ store, files }, backup, mode, progressOptions);
     if (mode === 'replace') {
       saveSettings.mutate(backup.settings);
       resetNudge();
     }
     showSuccessToast('backup.import.done');
+    // On a new phone, the restored reminders would otherwise stay silent.
+    if (backup.records.reminders.some(needsNotification)) requestNotificationPermission.mutate();
   }
 
   async function importFile(uri) {

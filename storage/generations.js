@@ -27,10 +27,11 @@ const getManifestPath = (generation) => `${RECORDS_DIRECTORY}/manifest-${generat
 const getTablePath = (type, generation) => `${RECORDS_DIRECTORY}/${type}-${generation}.json`;
 const isNewerFormat = (manifest) => manifest.formatVersion > FORMAT_VERSION;
 
-function listGenerationsNewestFirst(paths) {
+/** Returns the highest generation that has a manifest file, or null. */
+export async function findLatestGeneration(files) {
+  const paths = await listPaths(files, RECORDS_DIRECTORY);
   const matches = paths.map((path) => MANIFEST_PATH.exec(path)).filter(Boolean);
-  const generations = new Set(matches.map((match) => Number(match[1])));
-  return [...generations].sort((left, right) => right - left);
+  return matches.length > 0 ? Math.max(...matches.map((match) => Number(match[1]))) : null;
 }
 
 function listManifestPaths({ generation, tables }) {
@@ -66,7 +67,8 @@ export async function archiveGeneration(files, generation) {
   );
 }
 
-async function hasStoredData(files, recordPaths) {
+async function hasStoredData(files) {
+  const recordPaths = await listPaths(files, RECORDS_DIRECTORY);
   const initialManifestPath = getManifestPath(EMPTY_MANIFEST.generation);
   return (
     recordPaths.some((path) => !path.startsWith(initialManifestPath)) ||
@@ -76,10 +78,9 @@ async function hasStoredData(files, recordPaths) {
 
 /** Returns `{ manifest, hasRecovered }`. `manifest` is null if nothing was ever stored. */
 export async function readCurrentManifest(files) {
-  const paths = await listPaths(files, RECORDS_DIRECTORY);
-  const [generation] = listGenerationsNewestFirst(paths);
-  if (generation === undefined) {
-    if (await hasStoredData(files, paths)) throw new DamagedDataError('any manifest');
+  const generation = await findLatestGeneration(files);
+  if (generation === null) {
+    if (await hasStoredData(files)) throw new DamagedDataError('any manifest');
     return { manifest: null, hasRecovered: false };
   }
 

@@ -1,6 +1,7 @@
 import {
   archiveGeneration,
   EMPTY_MANIFEST,
+  findLatestGeneration,
   pruneGenerations,
   publishManifest,
   readCurrentManifest,
@@ -68,8 +69,8 @@ export async function openTables(files, onChange) {
   }
 
   async function commitChanges(baseGeneration, changes) {
-    if (manifest.generation !== baseGeneration) {
-      throw new Error(`Generation ${baseGeneration} was rolled back during the transaction`);
+    if ((await findLatestGeneration(files)) !== baseGeneration) {
+      throw new Error(`baseGeneration ${baseGeneration} was rolled back or superseded`);
     }
     try {
       manifest = await writeGeneration(files, manifest, changes);

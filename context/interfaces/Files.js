@@ -25,7 +25,7 @@ export const Files = [
   'getFreeBytes', // () → number, or null if unknown
 
   // For files too large to hold in memory. A writer starts an empty file, and has
-  // append(content, encoding: 'utf8' | 'base64') and close() → uri.
+  // append(content, encoding: 'utf8' | 'base64'), close() → uri, and discard().
   'readBytes', // (uri, offset, byteCount) → Uint8Array, shorter at the end of the file
   'convertBytesToText', // (bytes, encoding: 'utf8' | 'base64') → string
   'openWriter', // (path) → writer

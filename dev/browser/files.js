@@ -23,6 +23,9 @@ function createWriter(saveBlob) {
       parts.push(await createBlob(content, encoding));
     },
     close: async () => saveBlob(new Blob(parts)),
+    async discard() {
+      parts.length = 0;
+    },
   };
 }
 

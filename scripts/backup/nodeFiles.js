@@ -34,6 +34,7 @@ async function openWriter(filePath) {
   return {
     append: async (content, encoding) => fs.appendFileSync(filePath, content, encoding),
     close: async () => filePath,
+    discard: async () => fs.rmSync(filePath),
   };
 }
 

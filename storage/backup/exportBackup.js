@@ -47,10 +47,10 @@ export function exportBackup({ store, files }, { settings, fileName }, progressO
       const advance = trackProgress(attachmentBytes, progressOptions);
       await writeAttachments(files, writer, attachments, advance);
       await writer.append(']}\n', 'utf8');
+      return { uri: await writer.close(), missingFileCount };
     } catch (error) {
-      await ignoreFailure(writer.close().then(files.removeTemporaryFile));
+      await ignoreFailure(writer.discard());
       throw error;
     }
-    return { uri: await writer.close(), missingFileCount };
   });
 }

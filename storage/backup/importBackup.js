@@ -56,7 +56,9 @@ async function restoreDocument(transaction, { ocrText, ...document }) {
 function restoreRecord(transaction, type, record) {
   if (type === 'documents') return restoreDocument(transaction, record);
   // A notification id only means something on the phone that scheduled it.
-  if (type === 'reminders') return transaction.restore(type, { ...record, notificationId: null });
+  if (type === 'reminders') {
+    return transaction.restore(type, { ...record, notificationId: null, notificationAt: null });
+  }
   return transaction.restore(type, record);
 }
 
@@ -72,7 +74,7 @@ async function advanceOdometers(transaction, mergedRecords) {
       services: await transaction.getByBike('services', bikeId),
       readings: await transaction.getByBike('readings', bikeId),
     });
-    if (readings.length > 0 && !inferImportedReading(bike, readings, null)) {
+    if (readings.length > 0 && !inferImportedReading(bike, readings)) {
       const { odometerKm } = findLatestReading(readings);
       await transaction.restore('bikes', { ...bike, odometerKm });
     }

@@ -17,6 +17,14 @@ test.each(Object.entries(FILES_CONTRACT))('%s', async (_title, { run, expected }
   expect(await run(files)).toEqual(expected);
 });
 
+test('a writer fails to close if its file lost content meanwhile', async () => {
+  const writer = await files.openWriter('a.bin');
+  await writer.append('head', 'utf8');
+  await files.writeText('a.bin', '');
+  await writer.append('tail', 'utf8');
+  await expect(writer.close()).rejects.toThrow('lost appended content');
+});
+
 describe('a failed write', () => {
   const failWritesWith = (message) => {
     disk.onOperation = () => {

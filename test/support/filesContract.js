@@ -122,6 +122,15 @@ export const FILES_CONTRACT = {
     ],
     expected: [TEXT, BASE64],
   },
+  'a discarded writer leaves no file': {
+    async run(files) {
+      const writer = await files.openWriter('a.bin');
+      await writer.append(TEXT, 'utf8');
+      await writer.discard();
+      return files.exists('a.bin');
+    },
+    expected: false,
+  },
   'a writer joins parts of both encodings': {
     async run(files) {
       const writers = [await files.openWriter('a/b.bin'), await files.openTemporaryWriter('c.bin')];

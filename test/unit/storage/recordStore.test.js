@@ -96,6 +96,12 @@ describe('a transaction', () => {
     await expect(removal).rejects.toThrow('checklistId "tour"');
   });
 
+  test('cannot overwrite what another store on the same files has committed', async () => {
+    await renameBike(await restartApp(app), 'Tourer');
+    await expect(renameBike(app, 'Racer')).rejects.toThrow('superseded');
+    expect(await listBikeNames(await restartApp(app))).toEqual(['Tourer', 'Gravel']);
+  });
+
   test('a hundred overlapping saves lose none', async () => {
     const appendItem = async (transaction) => {
       const order = (await transaction.getAll('items')).length;
