@@ -2,8 +2,20 @@
 // out here, by the same web engine, and the app prints the static result.
 import { paginate } from './paginate';
 
+const POLL_INTERVAL_MS = 30;
+
 const pageList = document.querySelector('.pages');
+const viewport = pageList.parentElement;
 const getTemplate = (id) => document.getElementById(id).content;
+
+// Until its view has been given a size, a document can measure everything as zero.
+function waitForViewportWidth() {
+  return new Promise((resolve) => {
+    const checkWidth = () =>
+      viewport.clientWidth > 0 ? resolve() : setTimeout(checkWidth, POLL_INTERVAL_MS);
+    checkWidth();
+  });
+}
 
 function addPage() {
   const page = pageList.appendChild(getTemplate('page').firstElementChild.cloneNode(true));
@@ -19,7 +31,6 @@ function numberPages() {
 
 // A transform, because zooming would break the lines differently from the printed pages.
 function fitPagesToWindow() {
-  const viewport = pageList.parentElement;
   const scale = viewport.clientWidth / pageList.offsetWidth;
   pageList.style.transform = `scale(${scale})`;
   viewport.style.height = `${pageList.offsetHeight * scale}px`;
@@ -34,6 +45,7 @@ function showPictures() {
 
 async function layOutReport() {
   await Promise.all([...document.fonts].map((font) => font.load()));
+  await waitForViewportWidth();
   paginate([...getTemplate('sections').children], addPage);
   numberPages();
   // Serialised before the pictures are set, so that they do not cross the bridge again.

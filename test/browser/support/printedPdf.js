@@ -2,7 +2,7 @@
 const loadPdfJs = () => import('pdfjs-dist/legacy/build/pdf.mjs');
 
 /** From an export's preview: taps Share and resolves to the `{ html, fileName }` that is printed. */
-export async function capturePrintJob(app) {
+export async function capturePrintJob(app, buttonLabel = app.t('exports.share')) {
   // Runs in every frame created from now on, which includes the printer's.
   await app.page.addInitScript(() => {
     window.print = () => {
@@ -14,7 +14,7 @@ export async function capturePrintJob(app) {
     };
   });
   await app.page.evaluate(() => delete window.printJob);
-  await app.getButton(app.t('exports.share')).click({ timeout: 90_000 });
+  await app.getButton(buttonLabel).click({ timeout: 90_000 });
   return (await app.page.waitForFunction(() => window.printJob)).jsonValue();
 }
 
@@ -67,8 +67,8 @@ async function readPages(content) {
  * From an export's preview: shares it, and prints it offline. Resolves to `{ fileName, html,
  * content, text, pages, layoutPageCount, overflows }`; a page is `{ size, text, images }`.
  */
-export async function exportPdf(app) {
-  const { html, fileName } = await capturePrintJob(app);
+export async function exportPdf(app, buttonLabel) {
+  const { html, fileName } = await capturePrintJob(app, buttonLabel);
   // As in expo-print on Android, the document's own scripts do not run.
   const printPage = await app.page
     .context()
