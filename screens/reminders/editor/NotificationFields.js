@@ -42,7 +42,7 @@ export function NotificationFields({ getFieldProps, editor, reminder, bike }) {
       <NumberField
         {...getFieldProps('leadDays')}
         icon="alarm-outline"
-        unit={t('reminders.editor.daysBefore')}
+        unit={t('reminders.editor.days')}
         placeholder="0"
       />
       <NotificationPreview reminder={applyReminderValues(reminder, values)} bike={bike} />

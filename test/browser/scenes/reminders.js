@@ -1,5 +1,10 @@
 import { addDays, getToday } from '../../../domain/dates';
-import { addReminder, fillNewReminder, stubNotificationApi } from '../support/reminderSteps';
+import {
+  addReminder,
+  fillNewReminder,
+  saveSampleChainService,
+  stubNotificationApi,
+} from '../support/reminderSteps';
 import { openEmptySection, openSampleBike, openSampleSection } from './openers';
 
 const buildInspection = (app) => ({
@@ -48,6 +53,7 @@ export const reminderScenes = {
     await app.restart();
     await app.openTab('Settings');
   },
+  'reminder-offer': saveSampleChainService,
   async 'reminder-no-date'(app) {
     await openSampleHub(app);
     await app
