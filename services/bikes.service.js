@@ -3,6 +3,7 @@ import { memoizeByIdentity } from '../domain/collections';
 import { getTimestamp } from '../domain/dates';
 import { deleteBike } from '../storage/deleteBike';
 import { saveDocument } from './documents.service';
+import { useDiscardIncidentDraft } from './incidentDrafts.service';
 import { createId, useRecord, useRecords, useTransaction } from './records.service';
 
 const getSortedBikes = memoizeByIdentity(sortBikes);
@@ -39,4 +40,9 @@ async function saveBike(transaction, { bikeId, values, invoice }) {
 
 export const useSaveBike = () => useTransaction(saveBike);
 
-export const useDeleteBike = () => useTransaction(deleteBike);
+export function useDeleteBike() {
+  const discardDraft = useDiscardIncidentDraft();
+  return useTransaction(deleteBike, {
+    onSuccess: (_result, bikeId) => discardDraft.mutate(bikeId),
+  });
+}

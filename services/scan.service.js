@@ -5,11 +5,12 @@ import { getFileKind } from '../domain/attachments/fileTypes';
 import { getToday } from '../domain/dates';
 import { UserFacingError } from '../domain/errors';
 import { isMonthFirstLocale } from '../domain/input/parseDate';
-import { MAX_SCANNED_PAGE_COUNT, scanPages } from '../domain/receipt/scanPages';
+import {
+  MAX_SCANNED_PAGE_COUNT,
+  PDF_RENDER_WIDTH_PX,
+  scanPages,
+} from '../domain/receipt/scanPages';
 import { resolveAttachmentUri } from './attachments.service';
-
-// About 200 dpi on A4.
-const PDF_RENDER_WIDTH_PX = 1650;
 
 function createPdfPage({ files, pdfReader }, uri, pageIndex) {
   async function recognizeWith(engine, options) {

@@ -55,6 +55,7 @@ export function useRecordForm({ record, defineRules, checkValues, saveValues, on
     fieldSchemas,
     setValues,
     submit: () => form.handleSubmit(saveOnce)(),
+    submitTo: (handleValues) => form.handleSubmit(handleValues)(),
   };
 }
 

@@ -13,10 +13,14 @@ export const SERIAL_INPUT_PROPS = {
   spellCheck: false,
 };
 
-/** A labelled text input bound to `name` in the form of `control`. Other props reach the TextInput. */
+/**
+ * A labelled text input bound to `name` in the form of `control`. `deps` names the fields to
+ * revalidate with it. Other props reach the TextInput.
+ */
 export function TextField({
   control,
   name,
+  deps,
   label,
   icon,
   hint,
@@ -26,7 +30,7 @@ export function TextField({
   multiline = false,
   ...inputProps
 }) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps } });
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef(null);
 

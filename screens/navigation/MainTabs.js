@@ -13,6 +13,8 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 60;
+// A quarter of the narrowest screen: German labels need the item's padding too.
+const TAB_LABEL_MAX_WIDTH = 80;
 const TAB_ICONS = {
   Garage: 'bicycle-outline',
   DocumentsHub: 'documents-outline',
@@ -63,5 +65,11 @@ export function MainTabs() {
 const styles = StyleSheet.create({
   badge: { color: colors.onAccent, fontWeight: '700' },
   bar: { paddingTop: spacing.xs },
-  label: { fontFamily: 'System', fontSize: 12, fontWeight: '400', marginHorizontal: -spacing.xs },
+  label: {
+    fontFamily: 'System',
+    fontSize: 12,
+    fontWeight: '400',
+    maxWidth: TAB_LABEL_MAX_WIDTH,
+    marginHorizontal: -spacing.xs,
+  },
 });

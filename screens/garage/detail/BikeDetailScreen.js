@@ -5,6 +5,7 @@ import { SectionHeading } from '../../../components/display/SectionHeading';
 import { LoadingScreen } from '../../../components/layout/LoadingScreen';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useBike } from '../../../services/bikes.service';
+import { StolenNotice } from '../../incidents/StolenNotice';
 import { useBikeHints } from '../useBikeHints';
 import { BikeData } from './BikeData';
 import { BikeHeadline } from './BikeHeadline';
@@ -49,6 +50,7 @@ export function BikeDetailScreen({ route, navigation }) {
   return (
     <CoverLayout bike={bike} actions={actions}>
       <BikeHeadline bike={bike} />
+      {bike.status === 'stolen' && <StolenNotice bike={bike} />}
       <BikeHintNotices bike={bike} />
       <BikeStats bike={bike} />
       <FactsProgress bike={bike} />

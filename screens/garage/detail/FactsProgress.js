@@ -12,16 +12,8 @@ import { Text } from '../../../components/display/Text';
 import { SplitRow } from '../../../components/layout/SplitRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { spacing } from '../../../constants/theme';
-import { listDossierFacts } from '../../../domain/bikes/dossierFacts';
-import { useBikeRecords } from '../../../services/records.service';
+import { useDossierFacts } from '../../../services/dossierFacts.service';
 import { getFactRoute } from '../getFactRoute';
-
-function useDossierFacts(bike) {
-  const photos = useBikeRecords('photos', bike.id);
-  const documents = useBikeRecords('documents', bike.id);
-  const services = useBikeRecords('services', bike.id);
-  return photos && documents && services && listDossierFacts({ bike, photos, documents, services });
-}
 
 function FactsSheet({ facts, onOpenFact, onDismiss }) {
   const { t } = useTranslation();

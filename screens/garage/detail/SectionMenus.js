@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../../components/controls/MenuGroup';
 import { MenuRow } from '../../../components/controls/MenuRow';
 import { useFormatters } from '../../../context/SettingsContext';
+import { useServices } from '../../../services/history.service';
 import { useParkingSpot } from '../../../services/parking.service';
 import { useBikeRecords } from '../../../services/records.service';
 import { useSpotAge } from '../../parking/useSpotAge';
@@ -27,10 +28,7 @@ function CountedSectionRow({ recordType, ...rowProps }) {
 
 function useLastServiceDate(bikeId) {
   const { formatDate } = useFormatters();
-  const lastDate = useBikeRecords('services', bikeId)
-    ?.map((service) => service.date)
-    .sort()
-    .at(-1);
+  const lastDate = useServices(bikeId)?.[0]?.date;
   return lastDate && formatDate(lastDate);
 }
 
