@@ -1,0 +1,94 @@
+import '../support/mockPhoneLibraries';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { PhoneApp } from '../../index';
+
+const WAIT_OPTIONS = { timeout: 60_000 };
+const { disk } = Paths.document;
+const initialFreeBytes = disk.freeBytes;
+
+const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
+const tap = async (label) =>
+  fireEventAsync.press(await screen.findByLabelText(label, {}, WAIT_OPTIONS));
+
+async function submitNewBike(name) {
+  await tap('Add bike');
+  await fireEventAsync.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), name);
+  await tap('Save');
+}
+
+async function addBikeAndQuit(name) {
+  await submitNewBike(name);
+  await findText('Next: add the frame number');
+  screen.unmount();
+}
+
+function damageFiles(pathPattern) {
+  const paths = [...disk.entries.keys()].filter((path) => pathPattern.test(path));
+  for (const path of paths) disk.writeFile(path, Buffer.from('[{"id":'));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  for (const path of disk.listChildPaths(disk.documentPath)) disk.deleteEntry(path);
+  disk.freeBytes = initialFreeBytes;
+  render(<PhoneApp />);
+});
+
+test('the phone entry saves a bike that the next launch shows', async () => {
+  await addBikeAndQuit('Commuter');
+  render(<PhoneApp />);
+
+  expect(await findText('Commuter')).toBeOnTheScreen();
+});
+
+test('on a full disk a toast says why, and no bike is made', async () => {
+  await findText('Add your first bike');
+  disk.freeBytes = 0;
+  await submitNewBike('Commuter');
+  expect(await findText(/^Storage is full/)).toBeOnTheScreen();
+  screen.unmount();
+  render(<PhoneApp />);
+
+  expect(await findText('Add your first bike')).toBeOnTheScreen();
+});
+
+test('a damaged file falls back to its last good copy and says so', async () => {
+  await addBikeAndQuit('Commuter');
+  damageFiles(/bikes-\d+\.json$/);
+  render(<PhoneApp />);
+  expect(await findText('Records recovered')).toBeOnTheScreen();
+  await tap('Close');
+
+  expect(await findText('Commuter')).toBeOnTheScreen();
+});
+
+describe('with a store damaged beyond recovery', () => {
+  beforeEach(async () => {
+    await addBikeAndQuit('Commuter');
+    damageFiles(/\/records\/./);
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    render(<PhoneApp />);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the error screen shows instead of an empty Garage', async () => {
+    expect(await findText(/^Your records are damaged/)).toBeOnTheScreen();
+    expect(screen.queryByText('Add your first bike')).toBeNull();
+  });
+
+  test('the owner can set the files aside and start again', async () => {
+    await tap('Start with an empty garage');
+    await tap('Set aside and start');
+
+    expect(await findText('Add your first bike')).toBeOnTheScreen();
+  });
+});
+
+test('without an endpoint, the cloud scan switch says why it is off', async () => {
+  await tap('Settings');
+
+  expect(await findText(/no cloud scan service set up/)).toBeOnTheScreen();
+});
