@@ -65,6 +65,15 @@ test.describe('with a new bike', () => {
     await expect(app.getText('Enter a due date, an odometer reading or both.')).toBeVisible();
   });
 
+  test('entering a distance clears the error under the due date', async ({ app }) => {
+    await fillNewReminder(app, { title: 'Inspection' });
+    await app.tapSave();
+    await app.getText(/^Enter a due date/).waitFor();
+    await app.fillFields({ 'Due at odometer': '1500' });
+
+    await expect(app.getText(/^Enter a due date/)).toBeHidden();
+  });
+
   test('a reminder becomes overdue at midnight', async ({ app, page }) => {
     await addReminder(app, { title: 'Inspection', dueDate: '10/03/2027' });
     await expect(getGroupHeadings(app)).toHaveText(['Due in 30 days']);

@@ -27,7 +27,6 @@ export function ReminderActions({ editor, reminder, bike }) {
   }
 
   const exportReminder = (values) => exportToCalendar(applyReminderValues(reminder, values), bike);
-  const submitTo = (handleValues) => editor.control.handleSubmit(handleValues)();
 
   return (
     <ButtonRow
@@ -36,13 +35,13 @@ export function ReminderActions({ editor, reminder, bike }) {
           label: t('reminders.markDone'),
           icon: 'checkmark',
           variant: 'outlined',
-          onPress: () => submitTo(completeReminder),
+          onPress: () => editor.submitTo(completeReminder),
         },
         {
           label: t('reminders.addToCalendar'),
           icon: 'calendar-outline',
           variant: 'outlined',
-          onPress: () => submitTo(exportReminder),
+          onPress: () => editor.submitTo(exportReminder),
         },
       ]}
     />

@@ -57,7 +57,7 @@ export function DueFields({ getFieldProps, bike }) {
     <>
       <SectionHeading>{t('reminders.editor.dueHeading')}</SectionHeading>
       <DateField {...getFieldProps('dueDate')} />
-      <DistanceField {...getFieldProps('dueKm')} helpText={odometerText} />
+      <DistanceField {...getFieldProps('dueKm')} deps={['dueDate']} helpText={odometerText} />
     </>
   );
 }
@@ -70,10 +70,11 @@ export function RepeatFields({ getFieldProps, editor }) {
       <SectionHeading>{t('reminders.editor.repeatHeading')}</SectionHeading>
       <NumberField
         {...getFieldProps('repeatMonths')}
+        deps={['dueDate']}
         icon="repeat-outline"
         unit={t('reminders.editor.months')}
       />
-      <DistanceField {...getFieldProps('repeatKm')} icon="repeat-outline" />
+      <DistanceField {...getFieldProps('repeatKm')} deps={['dueKm']} icon="repeat-outline" />
       {isRepeating(intervals) && (
         <MenuGroup>
           <SwitchField
