@@ -5,6 +5,7 @@ import { SearchBar } from '../../components/controls/SearchBar';
 import { EmptyState } from '../../components/display/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
+import { useGroupedListProps } from '../../components/layout/useGroupedListProps';
 import { listServiceItems, searchServices } from '../../domain/history/serviceList';
 import { useBike } from '../../services/bikes.service';
 import { useReadings, useServices } from '../../services/history.service';
@@ -16,14 +17,12 @@ import { WearTiles } from './summary/WearTiles';
 import { useShareServiceCsv } from './useShareServiceCsv';
 
 const MIN_SERVICE_COUNT_FOR_SEARCH = 10;
-const LIST_PROPS = { getItemType: (item) => item.kind };
-
-const getItemKey = (item) => item.key;
 
 function ServiceHistory({ bike, services, readings, documents, addAction }) {
   const { t } = useTranslation();
   const shareServiceCsv = useShareServiceCsv();
   const [query, setQuery] = useState('');
+  const groupedListProps = useGroupedListProps(query);
   const items = useMemo(
     () => listServiceItems(searchServices(services, query, t)),
     [services, query, t],
@@ -72,6 +71,7 @@ function ServiceHistory({ bike, services, readings, documents, addAction }) {
 
   return (
     <ListScreen
+      {...groupedListProps}
       title={t('bike.sections.ServiceHistory')}
       actions={hasServices ? [shareAction] : []}
       toolbar={
@@ -79,10 +79,7 @@ function ServiceHistory({ bike, services, readings, documents, addAction }) {
       }
       header={hasServices && !isSearching && summary}
       items={items}
-      getItemKey={getItemKey}
       renderItem={renderItem}
-      hasItemGap={false}
-      listProps={LIST_PROPS}
       empty={emptyState}
       footer={hasServices && <Button {...addAction} />}
     />

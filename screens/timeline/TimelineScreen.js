@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { EmptyState } from '../../components/display/EmptyState';
 import { Notice } from '../../components/display/Notice';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
+import { useGroupedListProps } from '../../components/layout/useGroupedListProps';
 import { listTimelineItems } from '../../domain/timeline/listTimelineItems';
 import { useBike } from '../../services/bikes.service';
 import { useTimeline } from '../../services/timeline.service';
@@ -13,13 +14,10 @@ import { TimelineYear } from './TimelineYear';
 
 const FILTER_TYPES = ['service', 'document', 'incident', 'reminder'];
 
-const getItemKey = (item) => item.key;
-const getItemType = (item) => item.kind;
 const isDatedItem = (item) => Boolean(item?.year ?? item?.entry?.date);
 
 function Timeline({ title, bike, entries, navigation }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
   const [selectedFilter, setSelectedFilter] = useState('all');
   const [isNewestFirst, setIsNewestFirst] = useState(true);
 
@@ -30,10 +28,7 @@ function Timeline({ title, bike, entries, navigation }) {
     const shownEntries = entries.filter((entry) => filter === 'all' || entry.type === filter);
     return listTimelineItems(shownEntries, { isNewestFirst });
   }, [entries, filter, isNewestFirst]);
-
-  useEffect(() => {
-    listRef.current.scrollToTop();
-  }, [filter, isNewestFirst]);
+  const groupedListProps = useGroupedListProps(`${filter} ${isNewestFirst}`);
 
   function renderItem(item, index) {
     const railProps = {
@@ -74,14 +69,12 @@ function Timeline({ title, bike, entries, navigation }) {
 
   return (
     <ListScreen
+      {...groupedListProps}
       title={title}
       actions={entries.length > 0 ? actions : []}
       toolbar={presentTypes.length > 0 && filterChips}
       items={items}
-      getItemKey={getItemKey}
       renderItem={renderItem}
-      hasItemGap={false}
-      listProps={{ ref: listRef, getItemType }}
       header={
         entries.length > 0 &&
         presentTypes.length === 0 && <Notice message={t('timeline.empty.message')} />

@@ -25,6 +25,7 @@ export function YearChart({ costs, currency }) {
       alwaysBounceHorizontal={false}
       indicatorStyle="white"
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      style={styles.scroller}
       contentContainerStyle={styles.columns}
     >
       {sumCostsByYear(costs).map(({ year, amount, ratio }) => (
@@ -47,7 +48,8 @@ export function YearChart({ costs, currency }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm },
+  scroller: { marginHorizontal: -spacing.lg },
+  columns: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.lg },
   column: { flexGrow: 1, minWidth: 40, alignItems: 'center', gap: spacing.xs },
   bar: {
     alignSelf: 'stretch',
