@@ -11,6 +11,7 @@ import {
 import { listSelectedDocuments } from '../domain/reports/reportOptions';
 import { runAbortable } from '../domain/runAbortable';
 import { listDocumentPages } from '../domain/schemas/document';
+import { encodeImageAsDataUri } from './encodeImageAsDataUri';
 
 export const MAX_PAGES_PER_DOCUMENT = 10;
 const JPEG_QUALITY = 0.78;
@@ -44,17 +45,13 @@ async function inspectDocument(tools, document) {
   };
 }
 
-async function encodeImage({ files, images }, uri, { attachment, size }) {
+function encodeImage(tools, uri, { attachment, size }) {
   const format = size === 'page' ? getOutputFormat(attachment) : 'jpeg';
-  const image = await images.resize(uri, {
+  return encodeImageAsDataUri(tools, uri, {
     ...PICTURE_LIMITS[size],
     format,
     quality: JPEG_QUALITY,
   });
-  const base64 = await files
-    .readBase64(image.uri)
-    .finally(() => files.removeTemporaryFile(image.uri));
-  return `data:image/${format};base64,${base64}`;
 }
 
 async function encodePicture(tools, picture) {

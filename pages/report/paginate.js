@@ -13,14 +13,18 @@ const measureHeight = (elements) =>
 
 const isSubheading = (block) => block.matches('.subheading');
 
-/** Returns the blocks of `section` in groups. Each subheading starts a new one. */
-function groupBlocks(section) {
-  const groups = [];
-  for (const block of section.querySelectorAll('.block')) {
-    if (groups.length === 0 || isSubheading(block)) groups.push([]);
-    groups.at(-1).push(block);
-  }
-  return groups;
+// No page ends in a subheading or starts with a table's total.
+const canStartPage = (block, previousBlock) =>
+  !isSubheading(previousBlock) && !block.matches('.total');
+
+/** Splits `blocks` into lists, before each block for which `isBoundary(block, previousBlock)` holds. */
+function splitBefore(blocks, isBoundary) {
+  const lists = [];
+  blocks.forEach((block, index) => {
+    if (index === 0 || isBoundary(block, blocks[index - 1])) lists.push([]);
+    lists.at(-1).push(block);
+  });
+  return lists;
 }
 
 /**
@@ -79,16 +83,11 @@ export function paginate(sections, addPage) {
     blocks.forEach((block) => block.remove());
   }
 
-  function placeGroup(blocks) {
-    keepSmallGroupTogether(blocks);
-    // No page ends in a subheading.
-    const leadingCount = isSubheading(blocks[0]) ? 2 : 1;
-    placeBlocks(blocks.slice(0, leadingCount));
-    for (const block of blocks.slice(leadingCount)) placeBlocks([block]);
-  }
-
   for (const section of sections) {
     startSectionPart(section);
-    groupBlocks(section).forEach(placeGroup);
+    for (const group of splitBefore(section.querySelectorAll('.block'), isSubheading)) {
+      keepSmallGroupTogether(group);
+      splitBefore(group, canStartPage).forEach(placeBlocks);
+    }
   }
 }
