@@ -14,6 +14,11 @@ function NoMatchState({ search, onClearFilters }) {
   const { t } = useTranslation();
   if (search.isLoading) return <Spinner size="large" />;
 
+  function showAllDocuments() {
+    search.clearQuery();
+    onClearFilters();
+  }
+
   const cause = search.results.length > 0 ? 'filters' : 'query';
   return (
     <EmptyState
@@ -23,7 +28,7 @@ function NoMatchState({ search, onClearFilters }) {
       action={{
         label: t(`documents.noMatch.${cause}.action`),
         variant: 'outlined',
-        onPress: cause === 'filters' ? onClearFilters : search.clearQuery,
+        onPress: cause === 'filters' ? onClearFilters : showAllDocuments,
       }}
     />
   );

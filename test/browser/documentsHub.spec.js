@@ -88,7 +88,7 @@ test('a new document takes the selected filters', async ({ app }) => {
   await app.tapButton('Add document');
 
   await expect(app.getButton('Bike: Gravel')).toBeVisible();
-  await expect(app.getByRole('radio', 'Manual')).toBeChecked();
+  await expect(app.getButton('Category: Manual')).toBeVisible();
 });
 
 test("a bike's Documents screen lists only its own", async ({ app }) => {

@@ -4,7 +4,7 @@ import { DateField } from '../../../components/fields/DateField';
 import { MoneyField } from '../../../components/fields/MoneyField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
-import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { DOCUMENT_CATEGORY_ICONS } from '../../../constants/icons';
 import { listVendors } from '../../../domain/documents/documentList';
 import { DOCUMENT_CATEGORIES } from '../../../domain/schemas/document';
 import { useToday } from '../../../services/clock.service';
@@ -20,11 +20,16 @@ export function DocumentFields({ control, values, bikes, defaultTitle }) {
   const categoryOptions = DOCUMENT_CATEGORIES.map((category) => ({
     value: category,
     label: t(`common.documentCategories.${category}`),
+    icon: DOCUMENT_CATEGORY_ICONS[category],
   }));
 
   return (
     <>
-      <ChoiceField {...getFieldProps('category')} options={categoryOptions} />
+      <SelectField
+        {...getFieldProps('category')}
+        icon="file-tray-outline"
+        options={categoryOptions}
+      />
       <TextField {...getFieldProps('title')} icon="text-outline" placeholder={defaultTitle} />
       <DateField
         {...getFieldProps('date')}

@@ -1,5 +1,11 @@
 import { buildPdf } from '../../support/buildPdf';
-import { addPages, chooseFiles, searchDocuments, toPdfFile } from '../support/documents';
+import {
+  addPages,
+  applyScannedFrameNumber,
+  chooseFiles,
+  searchDocuments,
+  toPdfFile,
+} from '../support/documents';
 import { openEmptySection, openSampleSection } from './openers';
 
 async function openSampleHub(app) {
@@ -54,6 +60,10 @@ export const documentScenes = {
     await chooseFiles(app, file);
     await addPages(app, file);
     await app.getByRole('alert').waitFor();
+  },
+  async 'document-editor-frame-number'(app) {
+    await openNewDocument(app);
+    await applyScannedFrameNumber(app, 'GZ61204733');
   },
   async 'document-editor-links'(app) {
     await openReceipt(app);
