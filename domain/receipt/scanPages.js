@@ -22,7 +22,22 @@ function isUsableTextLayer(boxes) {
   );
 }
 
-function mergePages(suggestions) {
+// The top line of a later page looks like a letterhead, but is rarely one.
+function discountLaterVendors(suggestionLists) {
+  const letterheadIndex = suggestionLists.findIndex((list) =>
+    list.some(({ field }) => field === 'vendor'),
+  );
+  return suggestionLists.flatMap((list, index) =>
+    list.map((suggestion) =>
+      suggestion.field === 'vendor' && index > letterheadIndex
+        ? { ...suggestion, confidence: suggestion.confidence / 2 }
+        : suggestion,
+    ),
+  );
+}
+
+function mergePages(suggestionLists) {
+  const suggestions = discountLaterVendors(suggestionLists);
   const pageTexts = suggestions.filter(({ field }) => field === 'text');
   const values = mergeSuggestions(suggestions.filter(({ field }) => field !== 'text'));
   if (pageTexts.length === 0) return values;
@@ -36,12 +51,12 @@ function mergePages(suggestions) {
  */
 export async function scanPages(pages, { today, prefersMonthFirst, signal, onProgress }) {
   const scannedPages = pages.slice(0, MAX_SCANNED_PAGE_COUNT);
-  const suggestions = [];
+  const suggestionLists = [];
   // Consecutive text layers are extracted together, so that arithmetic works across page breaks.
   const pendingTextLayers = [];
   const flushTextLayers = () =>
-    suggestions.push(
-      ...extractSuggestions(pendingTextLayers.splice(0), { today, prefersMonthFirst }),
+    suggestionLists.push(
+      extractSuggestions(pendingTextLayers.splice(0), { today, prefersMonthFirst }),
     );
 
   for (const [pageIndex, page] of scannedPages.entries()) {
@@ -51,7 +66,7 @@ export async function scanPages(pages, { today, prefersMonthFirst, signal, onPro
       pendingTextLayers.push(boxes);
     } else {
       flushTextLayers();
-      suggestions.push(...(await page.recognize({ signal, onProgress: reportProgress })));
+      suggestionLists.push(await page.recognize({ signal, onProgress: reportProgress }));
     }
     reportProgress(1);
   }

@@ -4,10 +4,11 @@ import { getReadingConfidence, getReadingText } from './readings';
 // A line's band is as high as its capitals, while a text box is as high as the font.
 const FONT_SIZE_RATIO = 1.35;
 const MIN_CONFIDENCE = 0.2;
+const MEANINGFUL_PATTERN = /\d\d|:$|[A-Z][a-z]{4}/;
 
 // Logos, barcodes and specks come out as letters with next to no confidence.
 const isNoise = (words) =>
-  getReadingConfidence(words) < MIN_CONFIDENCE && !/\d\d/.test(getReadingText(words));
+  getReadingConfidence(words) < MIN_CONFIDENCE && !MEANINGFUL_PATTERN.test(getReadingText(words));
 
 /** Places the `words` of one line as text boxes on a page that is turned upright by `pageAngle`. */
 export function convertToBoxes(line, words, pageAngle) {

@@ -2,18 +2,6 @@
 import { groupBy } from '../../../domain/collections';
 import { maxBy, sum } from '../../../domain/receipt/statistics';
 
-/**
- * Ways to draw and read a line. Each makes different mistakes, which lets a vote correct them. The
- * German model goes first: it covers English letters too, and reads till fonts better.
- */
-export const READING_STYLES = [
-  { language: 'deu', margin: 0.42, stretch: 1, gamma: 0.85, blurRadius: 0 },
-  { language: 'eng', margin: 0.35, stretch: 1.1, gamma: 0.85, blurRadius: 0 },
-  { language: 'deu', margin: 0.3, stretch: 0.85, gamma: 1.3, blurRadius: 1 },
-  { language: 'deu', margin: 0.55, stretch: 1.35, gamma: 0.7, blurRadius: 1 },
-  { language: 'eng', margin: 0.25, stretch: 0.9, gamma: 1.3, blurRadius: 0 },
-];
-
 const countCharacters = (words) => sum(words.map((word) => word.text.length));
 
 export const getReadingText = (words) => words.map((word) => word.text).join(' ');
@@ -25,8 +13,12 @@ export const getReadingConfidence = (words) =>
 
 const getSpelling = (words) => getReadingText(words).replaceAll(' ', '').replaceAll(',', '.');
 
+// Language models are no help in a serial number, so two of them often share a mistake there.
+const SERIAL_NUMBER_PATTERN = /\d[A-Z]\d{4}|[A-Z]{2}\d{3,}[A-Z]/;
+
 /** Tells whether most of `readings` have the same letters and digits. */
 export function areInAgreement(readings) {
+  if (SERIAL_NUMBER_PATTERN.test(getReadingText(readings[0]))) return false;
   const groups = groupBy(readings, (words) => getSpelling(words).replace(/[^\w.]|\.(?!\d)/g, ''));
   return [...groups.values()].some((group) => group.length > readings.length / 2);
 }

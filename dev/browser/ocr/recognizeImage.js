@@ -3,7 +3,8 @@ import { convertToBoxes } from './convertToBoxes';
 import { findUprightLines } from './findUprightLines';
 import { convertToGray } from './image/grayImage';
 import { poolSuggestions } from './poolSuggestions';
-import { areInAgreement, READING_STYLES, voteOnReadings } from './readings';
+import { areInAgreement, voteOnReadings } from './readings';
+import { fitStylesToFont } from './readingStyles';
 import { selectDoubtfulLines } from './selectDoubtfulLines';
 
 // A name is best settled word by word. For these fields, syntax and arithmetic judge better.
@@ -15,8 +16,8 @@ const FIRST_READING_PROGRESS = 0.7;
 
 const isPooled = ({ field }) => POOLED_FIELDS.includes(field);
 
-async function rereadLine(readLine, lineReader) {
-  for (const style of READING_STYLES.slice(1)) {
+async function rereadLine(readLine, styles, lineReader) {
+  for (const style of styles.slice(1)) {
     readLine.readings.push(await lineReader.readLine(readLine.line, style));
     if (areInAgreement(readLine.readings)) break;
   }
@@ -25,11 +26,14 @@ async function rereadLine(readLine, lineReader) {
 
 /** Reads RGBA `pixels` (`{ width, height, data }`) and resolves to OcrSuggestion[]. */
 export async function recognizeImage(pixels, { lineReader, today, prefersMonthFirst, onProgress }) {
-  const { lines, angle } = await findUprightLines(convertToGray(pixels), lineReader);
+  const layout = await findUprightLines(convertToGray(pixels), lineReader);
+  if (!layout) return [];
+  const { lines, angle, samples } = layout;
+  const styles = fitStylesToFont(samples);
   const readLines = [];
   for (const line of lines) {
     onProgress?.(LAYOUT_PROGRESS + (FIRST_READING_PROGRESS * readLines.length) / lines.length);
-    const words = await lineReader.readLine(line, READING_STYLES[0]);
+    const words = await lineReader.readLine(line, styles[0]);
     readLines.push({ line, words, readings: [words] });
   }
 
@@ -44,12 +48,13 @@ export async function recognizeImage(pixels, { lineReader, today, prefersMonthFi
   for (let round = 0; round < REREADING_ROUND_COUNT; round++) {
     const doubtfulLines = selectDoubtfulLines(readLines, suggestions);
     if (doubtfulLines.size === 0) break;
-    for (const readLine of doubtfulLines) await rereadLine(readLine, lineReader);
+    for (const readLine of doubtfulLines) await rereadLine(readLine, styles, lineReader);
     suggestions = extractFrom(({ words }) => words);
   }
 
   const disputedLines = readLines.filter(({ readings }) => readings.length > 2);
-  const alternatives = READING_STYLES.map((_style, index) => index)
+  const alternatives = styles
+    .map((_style, index) => index)
     .filter((index) => disputedLines.some(({ readings }) => readings[index]))
     .map((index) => extractFrom(({ words, readings }) => readings[index] ?? words));
   onProgress?.(1);

@@ -1,9 +1,11 @@
 import { UNSURE_CONFIDENCE_THRESHOLD } from '../../../domain/receipt/confidence';
-import { getReadingText } from './readings';
+import { getEditDistance } from '../../../domain/receipt/editDistance';
+import { getReadingConfidence, getReadingText } from './readings';
 
-const CERTAIN_WORD_CONFIDENCE = 0.87;
+const CERTAIN_WORD_CONFIDENCE = 0.88;
 const CERTAIN_SUGGESTION_CONFIDENCE = 0.9;
-const MIN_RIVAL_CONFIDENCE = 0.08;
+const MIN_RIVAL_CONFIDENCE = 0.06;
+const ILLEGIBLE_CONFIDENCE = 0.45;
 const MAX_LINES_PER_FIELD = 8;
 
 // What a line looks like, even misread, if it holds the field's value.
@@ -13,32 +15,52 @@ const VALUE_PATTERNS = {
   vendor: /[a-z]{3}/i,
   frameNumber: /\d{3}/,
 };
-const EXPECTED_FIELDS = ['date', 'amount'];
+const EXPECTED_FIGURES = ['date', 'amount'];
 
 const isCertain = (words) => words.every((word) => word.confidence >= CERTAIN_WORD_CONFIDENCE);
 
-function selectForField(field, readLines, suggestions) {
-  const candidates = suggestions.filter((suggestion) => suggestion.field === field);
-  const topConfidence = candidates[0]?.confidence ?? 0;
-  const sources = candidates.filter(
-    ({ confidence }, rank) => rank === 0 || confidence >= MIN_RIVAL_CONFIDENCE,
+const isUnsure = (field, suggestions) =>
+  !suggestions.some(
+    (suggestion) =>
+      suggestion.field === field && suggestion.confidence >= UNSURE_CONFIDENCE_THRESHOLD,
   );
+
+const isIllegibleText = ({ line, words }) =>
+  line.width > 2 * line.height && getReadingConfidence(words) < ILLEGIBLE_CONFIDENCE;
+
+function listSourceLines(valueLines, [top, ...runnersUp]) {
+  if (!top) return [];
+  // A value that differs in one digit is probably the same one, misread in either place.
+  const rivals = runnersUp.filter(
+    ({ value, confidence }) =>
+      confidence >= MIN_RIVAL_CONFIDENCE || getEditDistance(value, top.value) === 1,
+  );
+  const sourceLines = valueLines.filter(({ words }) =>
+    [top, ...rivals].some(({ line }) =>
+      line.includes(getReadingText(words).replace(/^\W+|\W+$/g, '')),
+    ),
+  );
+  // Nothing else on the paper can confirm a frame number.
+  const isSettled =
+    top.confidence >= CERTAIN_SUGGESTION_CONFIDENCE &&
+    rivals.length === 0 &&
+    top.field !== 'frameNumber';
+  if (!isSettled) return sourceLines;
+  const holdsValue = ({ text }) =>
+    top.field === 'vendor' ? top.value.includes(text.slice(0, 3)) : /\d\d/.test(text);
+  return sourceLines.filter(({ words }) => !isCertain(words.filter(holdsValue)));
+}
+
+function selectForField(field, readLines, suggestions) {
   const valueLines = readLines.filter(({ words }) =>
     VALUE_PATTERNS[field].test(getReadingText(words)),
   );
-  const sourceLines = valueLines.filter(({ words }) =>
-    sources.some(({ line }) => line.includes(getReadingText(words))),
+  const sourceLines = listSourceLines(
+    valueLines,
+    suggestions.filter((suggestion) => suggestion.field === field),
   );
-  // Nothing else on the paper can confirm a frame number.
-  if (topConfidence >= CERTAIN_SUGGESTION_CONFIDENCE && field !== 'frameNumber') {
-    const holdsValue = ({ text }) =>
-      field === 'vendor' ? candidates[0].value.includes(text.slice(0, 3)) : /\d[.,/-]/.test(text);
-    return sourceLines.filter(
-      ({ words }) => !isCertain(words.some(holdsValue) ? words.filter(holdsValue) : words),
-    );
-  }
-  const isMissing = EXPECTED_FIELDS.includes(field) && topConfidence < UNSURE_CONFIDENCE_THRESHOLD;
-  return isMissing
+  const needsSearch = EXPECTED_FIGURES.includes(field) && isUnsure(field, suggestions);
+  return needsSearch
     ? [...sourceLines, ...valueLines.filter(({ words }) => !isCertain(words))]
     : sourceLines;
 }
@@ -46,9 +68,11 @@ function selectForField(field, readLines, suggestions) {
 /** Picks the lines that are worth reading again, given what has been extracted from them so far. */
 export function selectDoubtfulLines(readLines, suggestions) {
   const linesReadOnce = readLines.filter(({ readings }) => readings.length === 1);
-  return new Set(
-    Object.keys(VALUE_PATTERNS).flatMap((field) =>
-      selectForField(field, linesReadOnce, suggestions).slice(0, MAX_LINES_PER_FIELD),
-    ),
+  const selections = Object.keys(VALUE_PATTERNS).map((field) =>
+    selectForField(field, linesReadOnce, suggestions),
   );
+  if ([...EXPECTED_FIGURES, 'vendor'].some((field) => isUnsure(field, suggestions))) {
+    selections.push(linesReadOnce.filter(isIllegibleText));
+  }
+  return new Set(selections.flatMap((lines) => lines.slice(0, MAX_LINES_PER_FIELD)));
 }

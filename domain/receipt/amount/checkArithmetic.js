@@ -28,10 +28,7 @@ function canReach(difference, [adjustment, ...remaining]) {
 }
 
 // Finds each total that follows from an earlier sum and the rows between the two.
-function listDerivations(figures) {
-  const column = [...groupBy(figures, (figure) => figure.row).values()].map(
-    (group) => group[group.length - 1],
-  );
+function listDerivations(column) {
   return column.flatMap((result, resultIndex) => {
     if (!isTotal(result)) return [];
     const earlier = column.slice(Math.max(0, resultIndex - MAX_ADJUSTMENT_COUNT - 1), resultIndex);
@@ -46,6 +43,33 @@ function listDerivations(figures) {
   });
 }
 
+// Even where a misread digit spoils the sum, a surcharge and a higher total mark an interim one.
+function listInterimTotals(column) {
+  const isInterim = (figure, index) => {
+    const following = column.slice(index + 1, index + MAX_ADJUSTMENT_COUNT + 2);
+    const nextTotal = following.find(isTotal);
+    const increase = nextTotal ? nextTotal.cents - figure.cents : 0;
+    return (
+      increase > 0 &&
+      ['tax', 'surcharge'].includes(following[0].role) &&
+      increase >= following[0].cents / 2 &&
+      isPlausibleTax(increase, figure.cents)
+    );
+  };
+  return new Set(
+    column
+      .filter((figure, index) => isTotal(figure) && isInterim(figure, index))
+      .map(({ cents }) => cents),
+  );
+}
+
+// Adds up the prices above the first sum, from the last one upwards.
+function listItemSums(column) {
+  const items = column.slice(0, Math.max(0, column.findIndex(isSum))).reverse();
+  let cents = 0;
+  return new Set(items.map((item) => (cents += item.cents)).slice(1));
+}
+
 function listTaxRates(text) {
   const rates = [...text.matchAll(TAX_RATE_PATTERN)].map(([, rate]) =>
     Number(rate.replace(',', '.')),
@@ -53,24 +77,6 @@ function listTaxRates(text) {
   return [...new Set(rates)]
     .filter((rate) => rate > 0 && isPlausibleTax(rate, 100))
     .slice(0, MAX_FIGURES_PER_ROLE);
-}
-
-/**
- * Returns the total of a receipt on which it is illegible, as a figure, if payment minus change
- * and net plus tax both give it.
- */
-export function inferMissingTotal(figures) {
-  const findLast = (role) => figures.filter((figure) => figure.role === role).pop();
-  const [payment, change] = [findLast('payment'), findLast('change')];
-  if (!payment || !change) return [];
-  const cents = payment.cents - change.cents;
-  const printedCents = new Set(figures.map((figure) => figure.cents));
-  const isNetPlusTax = [...printedCents].some(
-    (tax) => printedCents.has(cents - tax) && isPlausibleTax(tax, cents - tax),
-  );
-  return isNetPlusTax && !printedCents.has(cents)
-    ? [{ ...change, cents, role: 'total', isInferred: true }]
-    : [];
 }
 
 /** Returns a function that tells how an amount in cents fits the sums printed on the paper. */
@@ -87,7 +93,12 @@ export function createArithmeticCheck(figures, text) {
   const totals = listCents(isTotal);
   const sums = listCents(isSum);
   const taxRates = listTaxRates(text);
-  const derivations = groupBy(listDerivations(figures), ({ adjustments }) =>
+  const column = [...groupBy(figures, ({ row }) => row).values()].map(
+    (group) => group[group.length - 1],
+  );
+  const interimTotals = listInterimTotals(column);
+  const itemSums = listItemSums(column);
+  const derivations = groupBy(listDerivations(column), ({ adjustments }) =>
     adjustments.some(isPrepayment),
   );
   const collectCents = (hasPrepayment, side) =>
@@ -113,7 +124,9 @@ export function createArithmeticCheck(figures, text) {
     includesTax: listIncludedTaxes(cents).length > 0,
     isNetOrTax: partsOfTotals.has(cents) || hasTaxAdded(cents),
     isDerived: derived.has(cents) || prepaidTotals.has(cents),
+    sumsItems: itemSums.has(cents),
     isSuperseded: superseded.has(cents),
+    precedesSurcharge: interimTotals.has(cents),
     isRemainder: remainders.has(cents),
     leavesChange: changes.some((change) => printedCents.has(cents + change)),
     isTendered: changes.some(

@@ -1,6 +1,6 @@
 import { classifyLabel, matchAny } from '../labels';
 
-const TAX = /\b(vat|gst|hst|pst|sst|tax|taxes|ust|mwst|mw st)\b|steuer|mwst/;
+const TAX = /\b(vat|gst|hst|pst|sst|tax|taxes|ust|mwst|mw st|tva)\b|steuer|mwst/;
 const INCLUDED_TAX_PATTERN = new RegExp(
   `\\b(in[ck]l?|in[ck]lusive|including|einschl\\w*|with|mit|after)( of| ges\\w*| der)? (\\w*steuer|${TAX.source})|(${TAX.source}) inc(l|lusive)?\\b`,
 );
@@ -11,16 +11,19 @@ const ROLE_RULES = [
   ['grandTotal', /total.* (after|incl?) (round|adj)|rounded total|total rounded|after rounding/],
   ['rounding', /\bround|rundung|\badj/],
   ['subtotal', /sub ?total|zwischen|ubertrag|positionssumme|warenwert|carried|total.* before disc/],
-  ['total', /total.* after disc/],
+  ['total', /total.* (after disc|(vat|gst|tax) included)/],
   ['discount', /\bdisc|\bsav(ed?|ings?)\b|rabatt|skonto|nachlass|abschlag|erspar|gespart|coupon/],
   [
     'unrelated',
     matchAny(
-      /\b(qty|oty|quantity|anzahl|menge|points?|punkte|weight|gewicht|gesamtgewicht)\b/,
+      /\b([qoc]a?[til]y|time|quantity|anzahl|menge|points?|punkte|weight|gewicht|gesamtgewicht)\b/,
       /\b(uvp|rrp|msrp|monthly|month|monat\w*|mtl|leasingrate|stammkapital|capital)\b/,
     ),
   ],
-  ['net', /netto|\bex[ck]l|\b(ex|before|without|pre) (vat|gst|tax)|\bohne\b|taxable/],
+  [
+    'net',
+    /netto|\bex[ck]l|\b(ex|before|without|pre) (vat|gst|tax)|\bohne\b|taxable|untaxed|\bht\b|\btotal net\b/,
+  ],
   ['tax', TAX],
   [
     'payable',
@@ -61,6 +64,7 @@ const ROLE_RULES = [
 export function classifyFigureLabel(label) {
   if (!INCLUDED_TAX_PATTERN.test(label)) return classifyLabel(label, ROLE_RULES);
   // "Total incl. VAT" is the gross total, while "incl. VAT" alone introduces the tax.
-  const role = classifyLabel(label.replace(INCLUDED_TAX_PATTERN, ''), ROLE_RULES) ?? 'tax';
+  const fallbackRole = label.includes(' inclusive of') ? 'total' : 'tax';
+  const role = classifyLabel(label.replace(INCLUDED_TAX_PATTERN, ''), ROLE_RULES) ?? fallbackRole;
   return role === 'total' || role === 'amount' ? 'grandTotal' : role;
 }

@@ -3,9 +3,10 @@ import { sumWeights } from '../confidence';
 import { getEditDistance } from '../editDistance';
 import { getTextConfidence } from '../layout/rowLookup';
 import { getMedian, maxBy } from '../statistics';
-import { createArithmeticCheck, inferMissingTotal } from './checkArithmetic';
+import { createArithmeticCheck } from './checkArithmetic';
 import { createCurrencyResolver } from './findCurrency';
 import { findFigures, isTotal } from './findFigures';
+import { inferMissingTotal } from './inferMissingTotal';
 
 const ROLE_WEIGHTS = {
   grandTotal: 5,
@@ -29,12 +30,14 @@ const WEIGHTS = {
   leavesChange: 2.5,
   isDerived: 1.5,
   isPaidInFull: 1.5,
-  isRoundedTotal: 2.5,
-  resemblesTotal: 1.8,
+  isRoundedTotal: 2,
+  sumsItems: 1.5,
   repeatCount: 0.7,
   isLargest: 0.8,
   isLargePrint: 0.7,
   isSuperseded: -3,
+  precedesSurcharge: -2,
+  isBeforeRounding: -2,
   isRemainder: -4.5,
   isNetOrTax: -2.5,
   isTendered: -3,
@@ -43,6 +46,7 @@ const WEIGHTS = {
   illegibility: -1.5,
 };
 
+const MISREAD_TOTAL_WEIGHT = 3.4;
 const MAX_REPEAT_COUNT = 3;
 const LARGE_PRINT_RATIO = 1.25;
 const CASH_ROUNDING_STEP = 5;
@@ -69,7 +73,11 @@ export function findAmounts(rows, text) {
     figure.hasDecimals && getRoleWeight(figure) >= 0 ? figure.cents : 0,
   );
   const labelledTotal = maxBy(figures.filter(isTotal), getRoleWeight);
-  const hasRounding = figures.some(({ role }) => role === 'rounding');
+  const hasRounding = /ound(ing|ed)|round.?(off|adj)|rundung/i.test(text);
+  const settledCents = figures
+    .filter((figure) => getRoleWeight(figure) > 1)
+    .slice(-20)
+    .map(({ cents }) => cents);
   const typicalHeight = getMedian(rows.map((row) => row.height));
 
   return [...groupBy(figures, (figure) => figure.cents)].map(([cents, occurrences]) => {
@@ -78,13 +86,23 @@ export function findAmounts(rows, text) {
       ? INFERRED_CONFIDENCE
       : getTextConfidence(maxBy(occurrences, getTextConfidence));
     const arithmetic = checkArithmetic(cents);
-    const isConfirmed = arithmetic.includesTax || arithmetic.leavesChange || occurrences.length > 1;
+    const isConfirmed =
+      arithmetic.includesTax ||
+      arithmetic.leavesChange ||
+      arithmetic.sumsItems ||
+      occurrences.length > 1;
+    const resemblesTotal =
+      isConfirmed && labelledTotal && differsByOneDigit(cents, labelledTotal.cents);
+    const labelWeight = Math.max(
+      getRoleWeight(figure),
+      resemblesTotal ? MISREAD_TOTAL_WEIGHT : -Infinity,
+    );
     const evidence = {
       ...arithmetic,
       isPaidInFull: isTotal(figure) && occurrences.some(({ role }) => role === 'payment'),
-      isRoundedTotal: hasRounding && isRoundedFrom(cents, labelledTotal?.cents),
-      resemblesTotal:
-        !isTotal(figure) && isConfirmed && differsByOneDigit(cents, labelledTotal?.cents),
+      isRoundedTotal: hasRounding && settledCents.some((other) => isRoundedFrom(cents, other)),
+      isBeforeRounding: hasRounding && settledCents.some((other) => isRoundedFrom(other, cents)),
+
       repeatCount: Math.min(MAX_REPEAT_COUNT, new Set(occurrences.map(({ row }) => row)).size - 1),
       isLargest: cents === largest.cents,
       isLargePrint: figure.row.height > LARGE_PRINT_RATIO * typicalHeight,
@@ -93,7 +111,7 @@ export function findAmounts(rows, text) {
     };
     return {
       value: (cents / 100).toFixed(2),
-      score: getRoleWeight(figure) + sumWeights(evidence, WEIGHTS),
+      score: labelWeight + sumWeights(evidence, WEIGHTS),
       line: figure.row.text,
       textConfidence,
       currency: resolveCurrency(figure.currencyMark),

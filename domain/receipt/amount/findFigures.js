@@ -86,5 +86,18 @@ function findRowFigures(row) {
     .filter((figure) => figure.hasDecimals || figure.currencyMark || isTotal(figure));
 }
 
+// "16500" is 165.00 with a faded point, if that amount is printed elsewhere too.
+function restoreDecimalPoints(figures) {
+  const printedCents = new Set(
+    figures.filter(({ hasDecimals }) => hasDecimals).map(({ cents }) => cents),
+  );
+  return figures.map((figure) =>
+    !figure.hasDecimals && figure.cents >= 100 * 100 && printedCents.has(figure.cents / 100)
+      ? { ...figure, cents: figure.cents / 100 }
+      : figure,
+  );
+}
+
 /** Returns every sum of money as `{ row, start, end, cents, role?, currencyMark?, hasDecimals }`. */
-export const findFigures = (rows) => rows.map(findRowFigures).flatMap(relabelTaxSummary);
+export const findFigures = (rows) =>
+  restoreDecimalPoints(rows.map(findRowFigures).flatMap(relabelTaxSummary));

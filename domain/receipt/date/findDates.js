@@ -47,6 +47,7 @@ const WEIGHTS = {
   isFirst: 0.9,
   isInRange: -3,
   isInCode: -2,
+  isDamaged: -1.5,
   isFuture: -6,
   isAncient: -2.5,
   contradictsPaper: -4,
@@ -84,6 +85,7 @@ function scoreContext(printedDate, previousDate) {
       /^ ?(-|–|bis|to) ?\d\d?[ ./-]/.test(after) ||
       (labelStart > 0 && /^ ?(-|–|to) ?$/.test(before)),
     isInCode: /[A-Z#]-?$/.test(before) || /^-?[A-SU-Z]/.test(after),
+    isDamaged: printedDate.isDamaged,
     illegibility: 1 - getTextConfidence(printedDate),
   };
   return (

@@ -10,7 +10,21 @@ function buildDate(year, month, day) {
   return fullYear >= FIRST_YEAR ? buildCalendarDate(fullYear, Number(month), Number(day)) : null;
 }
 
-const parseMonth = (word) => parseMonthName(word.replace('0', 'o'));
+const MONTH_LOOKALIKES = [
+  [/^[dilt0](?=[au][nl])/, 'j'],
+  [/^(j[au])[rmh]/, '$1n'],
+  [/^ju[i1]/, 'jul'],
+  [/^[hn](?=a[ry])/, 'm'],
+  [/0/, 'o'],
+];
+
+const parseMonth = (word) =>
+  parseMonthName(
+    MONTH_LOOKALIKES.reduce(
+      (name, replacement) => name.replace(...replacement),
+      word.toLowerCase(),
+    ),
+  );
 
 // Each pattern's first group is the character before the date. Earlier formats take precedence.
 const DATE_FORMATS = [
@@ -23,7 +37,7 @@ const DATE_FORMATS = [
     parse: parseNumericDate,
   },
   {
-    pattern: /(^|[^\d./-]|[a-z]\.)(\d\d?) ?([./-]) ?(\d\d?) ?\3 ?(\d\d)(?![./-]?\d(?!\d?:))/gi,
+    pattern: /(^|[^\d./-]|[a-z]\.)(\d\d?) ?([./-]) ?(\d\d?) ?\3 ?(\d\d)(?!:\d|[./-]?\d(?!\d?:))/gi,
     parse: parseNumericDate,
   },
   {
@@ -39,9 +53,19 @@ const DATE_FORMATS = [
     }),
   },
   {
-    // Without separators, or with a slash misread as a digit, only a label marks a date.
-    pattern: /(dat(?:e|um)\W{1,3})(\d\d)[ /17]?(\d\d)[ /17]?(20\d\d)(?!\d)/gi,
+    // One slash is lost, or misread as a digit.
+    pattern: /(^|[^\d/])(\d\d)(?:\/(\d\d)[ 147f]?|[ 147f]?(\d\d|[a-z]{3})\/)(20\d\d)(?!\d)/gi,
+    parse: (first, beforeLostSlash, second = beforeLostSlash, year) =>
+      Number(second)
+        ? parseNumericDate(first, '/', second, year)
+        : { date: buildDate(year, parseMonth(second), first) },
+    isDamaged: true,
+  },
+  {
+    // Without any separator, only a label marks a date.
+    pattern: /(dat(?:e|um)\W{1,3})(\d\d)[ /17]?(\d\d)[ /17]?(20\d\d|[12]\d\b)/gi,
     parse: (first, second, year) => parseNumericDate(first, '/', second, year),
+    isDamaged: true,
   },
   {
     pattern: /(dat(?:e|um)\W{1,3})(20\d\d)(\d\d)(\d\d)(?!\d)/gi,
@@ -61,14 +85,14 @@ function parseNumericDate(first, separator, second, year) {
 function findRowDates(row) {
   const text = repairDigits(row.text);
   const dates = [];
-  for (const { pattern, parse } of DATE_FORMATS) {
+  for (const { pattern, parse, isDamaged = false } of DATE_FORMATS) {
     for (const match of text.matchAll(pattern)) {
       const [matchedText, before, ...parts] = match;
       const [start, end] = [match.index + before.length, match.index + matchedText.length];
       const readings = parse(...parts);
       const overlaps = dates.some((other) => other.start < end && other.end > start);
       if (!overlaps && Object.values(readings).some(Boolean))
-        dates.push({ row, start, end, ...readings });
+        dates.push({ row, start, end, isDamaged, ...readings });
     }
   }
   return dates.sort((left, right) => left.start - right.start);

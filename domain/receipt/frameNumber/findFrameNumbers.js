@@ -1,9 +1,10 @@
 import { foldText } from '../../text';
 import { classifyLabel, matchAny, normalizeLabel } from '../labels';
 import { findCellBelow, getTextConfidence } from '../layout/rowLookup';
-import { readSerialNumber, replaceLookalikes } from './readSerialNumber';
+import { readAsDigits, readSerialNumber, replaceLookalikes } from './readSerialNumber';
 
-const LABEL_HINT_PATTERN = /hmen|ahm|rame|fra[mn]|gestell|chassis|seri|\b(s\/?n|ser|rh|vin|fin)\b/i;
+const LABEL_HINT_PATTERN =
+  /hmen|rah|rame|fra[mn]|gestell|chassis|\bser|rial|\b(s\/?[il]?n|rh|vin|fin)\b/i;
 const WORD_PATTERN = /[A-Za-zÄÖÜäöü]+[ .:;#=/)°-]{0,5}/g;
 const MAX_LABEL_LENGTH = 40;
 
@@ -12,11 +13,12 @@ const LABEL_RULES = [
   [
     'frame',
     matchAny(
-      /(rahmen|gestell|\brahm|\brh) ?(serien ?)?(nummer|nr|no|id|code)$|\b(rahmen|frame|vin|fin)$/,
+      /(rahmen|gestell|\brahm|\brh) ?(serien ?)?(nummer|nr|no|id|code)$|\b(vin|fin)$/,
       /\b(frame|chassis) (number|num|no|nr|id|sn|s n)$|\b(frame|bike|bicycle) serial( number| no)?$/,
     ),
   ],
-  ['serial', /\b(serien ?(nummer|nr)|ser (nr|no)|serial( number| no)?|sn|s n)$/],
+  ['bareFrame', /\b(rahmen|frame)$/],
+  ['serial', /\b(serien ?(nummer|nr)|ser (nr|no)|serial( number| no)?|sn|s [il]?n)$/],
 ];
 const BICYCLE_PATTERN =
   /bike|bicycle|cycle|rad\b|fahrrad|pedelec|velo|\bmtb\b|rahmen|frame|gravel|trekking|hardtail/;
@@ -24,7 +26,8 @@ const OTHER_DEVICE_PATTERN = matchAny(
   /akku|batter|motor|drive unit|antrieb|display|ladeger|charger|schloss|schlussel|\b(lock|key)\b|gabel|fork/,
   /\btse\b|kasse|signatur|terminal|transaktion|\b(till|pos|register|gps)\b|computer|tacho|helm/,
 );
-const LABEL_WEIGHTS = { frame: 5, serial: 2.5 };
+const EQUIPMENT_PATTERN = / (mit|with|in[ck]l)\b.*/;
+const LABEL_WEIGHTS = { frame: 5, bareFrame: 3, serial: 2.5 };
 const BELOW_LABEL_WEIGHT = -0.8;
 const SECOND_READING_WEIGHT = -1.5;
 
@@ -35,7 +38,9 @@ function findLabels(row) {
       const labelEnd = word.index + word[0].length;
       const text = cell.text.slice(Math.max(0, labelEnd - MAX_LABEL_LENGTH), labelEnd);
       const kind = classifyLabel(normalizeLabel(text), LABEL_RULES);
-      return kind ? { kind, row, cell, start: cell.start, end: cell.start + labelEnd } : [];
+      // Without a colon or a number sign, "frame" is more likely an article than a label.
+      const isLabel = kind === 'bareFrame' ? /[:#]/.test(word[0]) : kind !== undefined;
+      return isLabel ? { kind, row, cell, start: cell.start, end: cell.start + labelEnd } : [];
     }),
   );
 }
@@ -44,7 +49,7 @@ function findLabels(row) {
 function belongsToBicycle({ row, end }) {
   const rowsAbove = [row.previous, row.previous?.previous, row.previous?.previous?.previous];
   const subject = [row.text.slice(0, end), ...rowsAbove.map((above) => above?.text ?? '')]
-    .map(foldText)
+    .map((text) => foldText(text).replace(EQUIPMENT_PATTERN, ''))
     .find((text) => BICYCLE_PATTERN.test(text) || OTHER_DEVICE_PATTERN.test(text));
   return subject === undefined ? null : !OTHER_DEVICE_PATTERN.test(subject);
 }
@@ -73,7 +78,7 @@ function readCandidates(label) {
       textConfidence < 1
         ? [replaceLookalikes(printed), printed]
         : [printed, replaceLookalikes(printed)];
-    return readings.map((value, index) => ({
+    return [...new Set([...readings, readAsDigits(printed)])].map((value, index) => ({
       value,
       score: LABEL_WEIGHTS[label.kind] + weight + index * SECOND_READING_WEIGHT,
       line: row.text,

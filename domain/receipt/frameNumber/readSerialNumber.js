@@ -1,3 +1,5 @@
+import { normalizeFrameNumber } from '../../bikes/frameNumber';
+
 const MIN_LENGTH = 5;
 const MAX_LENGTH = 22;
 const MIN_DIGIT_COUNT = 3;
@@ -10,7 +12,7 @@ const MAX_LETTER_GROUP_LENGTH = 4;
 const UNIT_PATTERN = /^(EUR|CHF|GBP|USD|STK?|PCS?|RH|CM|SIZE|GR|KEY|AKKU|ROT|RED|BLAU|BLUE)$/;
 
 function isNumberGroup(group) {
-  if (/\d/.test(group)) return !/[a-z]{3}|\d(cm|mm|x)$/.test(group);
+  if (/\d/.test(group)) return !/[a-z]{5}|[A-Z][a-z]{2}|\d(cm|mm|x)$/.test(group);
   return (
     group.length <= MAX_LETTER_GROUP_LENGTH &&
     group === group.toUpperCase() &&
@@ -40,4 +42,8 @@ export function readSerialNumber(text) {
 
 /** Makers avoid O and I beside digits, so there they are most likely a misread 0 and 1. */
 export const replaceLookalikes = (serialNumber) =>
-  serialNumber.replace(/\d[OI]+|O+(?=\d)/g, (run) => run.replace(/O/g, '0').replace(/I/g, '1'));
+  serialNumber.replace(/\d[OI]+|O+(?=\d)/g, normalizeFrameNumber);
+
+/** The other reading of a number in which an S, Z or B stands before a digit. */
+export const readAsDigits = (serialNumber) =>
+  replaceLookalikes(serialNumber).replace(/[SZB](?=\d)/g, normalizeFrameNumber);

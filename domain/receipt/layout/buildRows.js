@@ -6,10 +6,12 @@ const ROW_TOLERANCE = 0.55;
 const MIN_WORD_GAP = 0.12;
 const MIN_CELL_GAP = 1.9;
 const PRICE_PATTERN = /^\D{0,4}[\d.,]+[.,]\d\d\D{0,4}$/;
+// Recognisers read table borders as these characters.
+const RULE_PATTERN = /^[\s|_\\]*$/;
 const WORD_PATTERN = /[a-z]{4}/i;
 
 const isUsable = ({ text, x, y, width, height }) =>
-  text.trim() !== '' && width > 0 && height > 0 && Number.isFinite(x + y + width + height);
+  !RULE_PATTERN.test(text) && width > 0 && height > 0 && Number.isFinite(x + y + width + height);
 
 const centerBox = ({ text, x, y, width, height, angle, confidence }) => ({
   text: text.trim().normalize('NFKC').replace(/\s+/g, ' '),

@@ -5,13 +5,16 @@ import {
   INTRODUCTION_PATTERN,
   LEGAL_FORM_PATTERN,
   POSTCODE_PATTERN,
+  repairLegalForms,
   SELLER_LABEL_PATTERN,
   STREET_PATTERN,
 } from './vocabulary';
 
 const MAX_NAME_LENGTH = 70;
 const MAX_ORNAMENT_CONFIDENCE = 0.6;
-const PART_SEPARATOR_PATTERN = / ?[·•|»«] ?| [-–—*+:] (?=.*\d)|, (?=.*\d)/;
+const PART_SEPARATOR_PATTERN = / ?[·•|»«] ?| [-–—*+:] (?=.*\d\d)|, (?=.*\d)/;
+const REGISTRATION_NUMBER_PATTERN = / ?([({][^)]*\d{4}| [A-Z]{0,3}\d{6}).*$/;
+const TRAILING_TITLE_PATTERN = /^(\S+ \S+.*?) (tax )?(invoice|receipt|rechnung|quittung)$/i;
 const CONTINUATION_PATTERN = /^(&|and |und |\(\w{1,8}\)|co\b)/i;
 const GENERIC_NAME_PATTERN =
   /^(trading|enterprises?|marketing|holdings?|group|services|handels|vertriebs|company)?$/;
@@ -25,14 +28,21 @@ function cutAfterLegalForm(text) {
   return legalForm ? text.slice(0, legalForm.index + legalForm[0].length) : text;
 }
 
+// The dots between the parts of a return address are often too small to be recognised.
+function cutBeforeStreet(text) {
+  const [, name, remainder] = text.match(/^([A-Za-z&']+(?: [A-Za-z&']+)+) (\d+ [A-Z].*)/) ?? [];
+  return name && STREET_PATTERN.test(remainder) ? name : text;
+}
+
 function cleanName(text) {
-  const [firstPart] = joinSpacedLetters(text)
+  const [firstPart] = cutAfterLegalForm(repairLegalForms(joinSpacedLetters(text)))
     .replace(SELLER_LABEL_PATTERN, '')
     .replace(INTRODUCTION_PATTERN, '')
     .replace(/^[^A-Za-z0-9À-ž]+/, '')
     .split(PART_SEPARATOR_PATTERN);
-  return cutAfterLegalForm(firstPart)
-    .replace(/ ?[({][^)]*\d{4}.*$| (tax )?(invoice|receipt|rechnung|quittung)$/i, '')
+  return cutBeforeStreet(firstPart)
+    .replace(REGISTRATION_NUMBER_PATTERN, '')
+    .replace(TRAILING_TITLE_PATTERN, '$1')
     .replace(/[^A-Za-z0-9À-ž.)]{1,20}$/, '');
 }
 
@@ -68,7 +78,9 @@ function readName(cell) {
     cell,
     firstCell: firstLine ?? cell,
     // The one-line return address above the window of a letter.
-    isSenderLine: STREET_PATTERN.test(remainder) && POSTCODE_PATTERN.test(remainder),
+    isSenderLine:
+      STREET_PATTERN.test(remainder) &&
+      (POSTCODE_PATTERN.test(remainder) || /\d\D+\d/.test(remainder)),
   };
 }
 

@@ -3,11 +3,24 @@
 import { matchAny } from '../labels';
 
 const LEGAL_FORMS = matchAny(
-  /g?G[mn]b[HhM]|GMBH|mbH|UG|AG|KG|[Oo]HG|GbR|e\. ?(?:K|Kfm|Kfr|V|U)|eG/,
+  /g?GmbH|GMBH|mbH|UG|AG|KG|[Oo]HG|GbR|e\. ?(?:K|Kfm|Kfr|V|U)|eG/,
   /Ltd|LTD|Limited|LIMITED|LLC|LLP|PLC|plc|PLT|Inc|INC|Corp|CORP|Corporation|Pty|Pte/,
-  /S[A-Za-z]{2}[.,]? ?[BE38][Hh][A-Za-z0]|SDN|Sdn|B[Hh][Dd]|BERHAD|Berhad|S\/B|SB/,
+  /SDN|Sdn|B[Hh][Dd]|BERHAD|Berhad|S\/B|SB/,
   /B\.V|BV|N\.V|S\.A|SARL|SAS|S\.r\.l|ApS|A\/S/,
 ).source;
+
+const MISREAD_LEGAL_FORMS = [
+  [/\b[GC6](?:[a-z]|rn)[bo][HMh]\b/, 'GmbH'],
+  [/ L[il1]d\b(?=\.?$)/, ' Ltd'],
+  [/\b[S58](?:[DO0][A-Z]|[A-Z]N)(\.?),? ?(?:[BE38][A-Z][DO0]|BH[A-Z])\b/, 'SDN$1 BHD'],
+  [/\bS[a-z]{1,2}[nı](\.?),? ?[BE]h[a-z]\b/, 'Sdn$1 Bhd'],
+];
+
+export const repairLegalForms = (text) =>
+  MISREAD_LEGAL_FORMS.reduce(
+    (repairedText, replacement) => repairedText.replace(...replacement),
+    text,
+  );
 
 /** Matches a run of legal forms, such as " GmbH & Co. KG" or " Pty Ltd.". */
 export const LEGAL_FORM_PATTERN = new RegExp(
@@ -39,7 +52,7 @@ export const BOILERPLATE_PATTERN = matchAny(
   /\b(invoice|receipt|bill|order|copy|date|time|page|total|subtotal|cash|cashier|table|qty|tax)\b/,
   /\b(thanks?|welcome|please|description|amount|price|number|customer|terms|open|hours|your|you)\b/,
   /rechnung|quittung|beleg|kassenbon|kaufvertrag|lieferschein|datum|nummer|summe|betrag|zeiten/,
-  /\b(seite|danke?|willkommen|bitte|kunde|menge|preis|ihre?|wir|sie|uhr|nr|inh|inhaber\w*)\b|geschaftsf/,
+  /\b(seite|danke?|willkommen|bitte|kunde|menge|preis|ihre?|wir|sie|uhr|eur|nr|inh|inhaber\w*)\b|geschaftsf/,
 );
 
 export const THIRD_PARTY_PATTERN =

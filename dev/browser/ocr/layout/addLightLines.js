@@ -21,9 +21,11 @@ function isGroundOf(darkLine, lightLine) {
 
 /** Adds the lines that are printed light on dark, as totals and letterheads often are. */
 export function addLightLines(darkLines, { gray, lightInk, textArea }) {
-  const lightLines = findTextLines(lightInk, { ...textArea, textInk: TYPICAL_LIGHT_INK }).filter(
-    (line) => line.glyphCount >= MIN_GLYPH_COUNT && isLightOnDark(line, gray),
-  );
+  const lightLines = findTextLines(lightInk, {
+    ...textArea,
+    textInk: TYPICAL_LIGHT_INK,
+    isLight: true,
+  }).filter((line) => line.glyphCount >= MIN_GLYPH_COUNT && isLightOnDark(line, gray));
   return [
     ...darkLines.filter((line) => !lightLines.some((lightLine) => isGroundOf(line, lightLine))),
     ...lightLines,

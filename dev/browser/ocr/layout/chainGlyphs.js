@@ -4,9 +4,7 @@ import { getMedian, maxBy } from '../../../../domain/receipt/statistics';
 const MAX_GAP = 2;
 const MIN_OVERLAP = 0.55;
 const MAX_HEIGHT_RATIO = 2.1;
-const MAX_LEAD = 1.1;
 const TAIL_LENGTH = 5;
-const RECENT_MARK_COUNT = 100;
 
 function appendGlyph(chain, glyph) {
   chain.glyphs.push(glyph);
@@ -43,21 +41,12 @@ function attachMark(openChains, mark) {
   if (chain) chain.right = Math.max(chain.right, mark.right);
 }
 
-// A minus sign, a decimal point or the bar of a faded T may precede the first whole glyph.
-function startChain(glyph, recentMarks) {
-  const mark = recentMarks.find(
-    (other) => isLevelWith(glyph, other) && glyph.left - other.left < MAX_LEAD * glyph.height,
-  );
-  return { glyphs: [], left: (mark ?? glyph).left, right: glyph.right, top: 0, bottom: 0 };
-}
-
 /**
  * Links the components of an upright image, left to right, into chains `{ glyphs, left, right }`.
  * A chain follows its last few glyphs, so it tracks a line that slopes or bends.
  */
 export function chainGlyphs(components, minGlyphHeight) {
   const chains = [];
-  const marks = [];
   let openChains = [];
   for (const glyph of [...components].sort((first, second) => first.left - second.left)) {
     openChains = openChains.filter(
@@ -65,12 +54,11 @@ export function chainGlyphs(components, minGlyphHeight) {
     );
     if (glyph.height < minGlyphHeight) {
       attachMark(openChains, glyph);
-      marks.push(glyph);
       continue;
     }
     let chain = maxBy(openChains, (openChain) => scoreContinuation(openChain, glyph));
     if (!chain || scoreContinuation(chain, glyph) === 0) {
-      chain = startChain(glyph, marks.slice(-RECENT_MARK_COUNT));
+      chain = { glyphs: [], left: glyph.left, right: glyph.right, top: 0, bottom: 0 };
       chains.push(chain);
       openChains.push(chain);
     }

@@ -1,12 +1,10 @@
-import {
-  getMedian,
-  getQuantile,
-  getWeightedMedian,
-  sum,
-} from '../../../../domain/receipt/statistics';
+import { getQuantile, getWeightedMedian, sum } from '../../../../domain/receipt/statistics';
+import { blur } from '../image/filters';
 import { isolateStrokes } from '../image/ink';
 import { extractRegion, locateInRegion } from '../image/regions';
+import { assembleLines } from './assembleLines';
 import { chainGlyphs } from './chainGlyphs';
+import { eraseRules } from './eraseRules';
 import { findComponents, measureComponent } from './findComponents';
 import { joinBrokenGlyphs } from './joinBrokenGlyphs';
 
@@ -16,126 +14,52 @@ const MAX_PIXEL_COUNT = 5_000_000;
 const THRESHOLD_BLOCK_SIZE = 7;
 // Relative to typical print. The bounds keep paper grain out, and print beside a pen stroke in.
 const RELATIVE_THRESHOLD_RANGE = [0.3, 0.75];
+// Blurring dotted print spreads the ink of each dot.
+const DOTTED_INK_SHARE = 0.5;
+const RULE_SIZE = { minLength: 4 * TEXT_HEIGHT, maxThickness: 3 };
+// Around light print, the paper beside the dark bar shows as a thick frame.
+const BAR_EDGE_SIZE = { ...RULE_SIZE, maxThickness: 3 * TEXT_HEIGHT };
+
 const MIN_GLYPH_HEIGHT = 6;
 const MAX_GLYPH_HEIGHT = 9 * TEXT_HEIGHT;
-const MIN_RULE_LENGTH = 4 * TEXT_HEIGHT;
+const MIN_GLYPH_AREA = 3;
 const MIN_GLYPH_DENSITY = 0.1;
-// Shorter lines, in multiples of their height, take the slope of their neighbours.
-const MIN_SLOPE_LENGTH = 8;
-const MIN_RELATIVE_INK = 0.4;
+const MAX_COMPONENT_COUNT = 12_000;
+const MIN_RELATIVE_INK = 0.35;
 const MAX_LINE_COUNT = 300;
+
 const MEASURED_LINE_COUNT = 30;
 const MAX_HEIGHT_ERROR = 1.3;
+const DOTTED_HEIGHT_ERROR = 2;
+const MAX_CORRECTION_COUNT = 2;
 
-function eraseLongRuns(source, target, { start, step, length }) {
-  let runLength = 0;
-  for (let position = 0, index = start; position <= length; position++, index += step) {
-    if (position < length && source[index] > 0) {
-      runLength++;
-      continue;
-    }
-    if (runLength >= MIN_RULE_LENGTH) {
-      for (let offset = 1; offset <= runLength; offset++) target[index - offset * step] = 0;
-    }
-    runLength = 0;
-  }
-}
+// A tall, thin stroke is what remains of a cell border or of the paper's edge.
+const isBorder = ({ height, area }) => height > 1.6 * TEXT_HEIGHT && area < 0.09 * height ** 2;
 
-// Underlines and table borders would join the letters that they touch into one component.
-function eraseRules({ width, height, data: source }) {
-  const data = source.slice();
-  for (let y = 0; y < height; y++)
-    eraseLongRuns(source, data, { start: y * width, step: 1, length: width });
-  for (let x = 0; x < width; x++)
-    eraseLongRuns(source, data, { start: x, step: width, length: height });
-  return { width, height, data };
-}
+const isGlyph = (box) =>
+  box.height <= MAX_GLYPH_HEIGHT &&
+  box.area >= Math.max(MIN_GLYPH_AREA, MIN_GLYPH_DENSITY * box.width * box.height) &&
+  !isBorder(box);
 
-// The median over pairs half a line apart ignores descenders and punctuation.
-function measureSlope({ glyphs, left, right }) {
-  const height = getMedian(glyphs.map((glyph) => glyph.height));
-  if (glyphs.length < 6 || right - left < MIN_SLOPE_LENGTH * height) return null;
-  const slopes = glyphs.slice(Math.floor(glyphs.length / 2)).flatMap((glyph, index) => {
-    const distance = Math.max(1, glyph.centerX - glyphs[index].centerX);
-    return ['top', 'bottom'].map((edge) => (glyph[edge] - glyphs[index][edge]) / distance);
-  });
-  return getMedian(slopes);
-}
-
-function addSlopes(chains) {
-  const slopedChains = chains.map((chain) => ({ ...chain, slope: measureSlope(chain) }));
-  const longChains = slopedChains.filter(({ slope }) => slope !== null);
-  const interpolateSlope = ({ top, right }) =>
-    getWeightedMedian(
-      longChains,
-      ({ slope }) => slope,
-      (other) =>
-        other.glyphs.length /
-        (MIN_RULE_LENGTH + Math.hypot(other.top - top, (other.right - right) / 3)) ** 2,
-    );
-  return slopedChains.map((chain) => ({
-    ...chain,
-    slope: chain.slope ?? interpolateSlope(chain) ?? 0,
-  }));
-}
-
-// A line's band runs from the top of its capitals to its baseline.
-function fitLine({ glyphs, left, right, slope }) {
-  const centerX = (left + right) / 2;
-  const listEdges = (edge) =>
-    glyphs.map((glyph) => glyph[edge] - slope * (glyph.centerX - centerX));
-  const top = getQuantile(listEdges('top'), 0.15);
-  const bottom = getQuantile(listEdges('bottom'), 0.6);
-  const ink = getMedian(glyphs.map((glyph) => glyph.ink));
-  return {
-    glyphs,
-    left,
-    right,
-    slope,
-    centerX,
-    centerY: (top + bottom) / 2,
-    width: right - left,
-    height: bottom - top,
-    ink,
-  };
-}
-
-function isPartOf(line, fragment) {
-  const gap = Math.max(line.left - fragment.right, fragment.left - line.right);
-  const offset = fragment.centerY - line.centerY - line.slope * (fragment.centerX - line.centerX);
-  const maxHeightRatio = gap < 0 ? 2.5 : 1.5;
-  return (
-    gap < 1.2 * line.height &&
-    Math.abs(offset) < 0.55 * line.height &&
-    fragment.height < maxHeightRatio * line.height
+function findGlyphs(upright, { textInk, isDotted, isLight }) {
+  const typicalInk = isDotted ? DOTTED_INK_SHARE * textInk : textInk;
+  const thresholdRange = RELATIVE_THRESHOLD_RANGE.map((share) => share * typicalInk);
+  const strokes = isolateStrokes(
+    isDotted ? blur(upright, 1) : upright,
+    THRESHOLD_BLOCK_SIZE,
+    thresholdRange,
   );
-}
-
-// Broken letters start chains of their own, inside or beside the line that they belong to.
-function mergeFragments(fragments) {
-  const lines = [];
-  for (const fragment of fragments.sort((first, second) => second.width - first.width)) {
-    const line = lines.find((longerLine) => isPartOf(longerLine, fragment));
-    if (!line) {
-      lines.push(fragment);
-      continue;
-    }
-    Object.assign(
-      line,
-      fitLine({
-        glyphs: [...line.glyphs, ...fragment.glyphs],
-        left: Math.min(line.left, fragment.left),
-        right: Math.max(line.right, fragment.right),
-        slope: line.slope,
-      }),
-    );
-  }
-  return lines;
+  const components = findComponents(eraseRules(strokes, isLight ? BAR_EDGE_SIZE : RULE_SIZE))
+    .map((runs) => measureComponent(runs))
+    .filter(isGlyph)
+    .sort((first, second) => second.ink - first.ink)
+    .slice(0, MAX_COMPONENT_COUNT);
+  return joinBrokenGlyphs(components, TEXT_HEIGHT);
 }
 
 const isTextShaped = ({ glyphs, height }) =>
   height >= MIN_GLYPH_HEIGHT &&
-  sum(glyphs.map((glyph) => glyph.width)) >= Math.max(height, 0.8 * TEXT_HEIGHT);
+  sum(glyphs.map(({ width }) => width)) >= Math.max(height, 0.8 * TEXT_HEIGHT);
 
 function selectTextLines(lines) {
   const getProminence = ({ ink, glyphs }) => ink ** 2 * glyphs.length;
@@ -151,56 +75,45 @@ function selectTextLines(lines) {
  * A wide gap ends a line, so a label and its figure are separate lines.
  */
 export function findTextLines(ink, textArea) {
-  const thresholdRange = RELATIVE_THRESHOLD_RANGE.map((share) => share * textArea.textInk);
   const scale = Math.min(
     TEXT_HEIGHT / textArea.textHeight,
     Math.sqrt(MAX_PIXEL_COUNT / (textArea.width * textArea.height)),
   );
   const width = Math.ceil(textArea.width * scale);
   const height = Math.ceil(textArea.height * scale);
-  const upright = extractRegion(
-    ink,
-    { ...textArea, width: width / scale, height: height / scale },
-    width,
-    height,
-  );
-  const components = findComponents(
-    eraseRules(isolateStrokes(upright, THRESHOLD_BLOCK_SIZE, thresholdRange)),
-  )
-    .map((runs) => measureComponent(runs))
-    .filter(
-      (box) =>
-        box.height <= MAX_GLYPH_HEIGHT &&
-        box.area > Math.max(2, MIN_GLYPH_DENSITY * box.width * box.height),
-    );
-  const fragments = addSlopes(
-    chainGlyphs(joinBrokenGlyphs(components, TEXT_HEIGHT), MIN_GLYPH_HEIGHT),
-  ).map(fitLine);
-  return selectTextLines(mergeFragments(mergeFragments(fragments))).map((line) => ({
+  const region = { ...textArea, width: width / scale, height: height / scale };
+  const glyphs = findGlyphs(extractRegion(ink, region, width, height), textArea);
+  const lines = assembleLines(chainGlyphs(glyphs, MIN_GLYPH_HEIGHT), glyphs);
+  return selectTextLines(lines).map((line) => ({
     ...locateInRegion(
-      textArea,
+      region,
       (line.centerX - width / 2) / scale,
       (line.centerY - height / 2) / scale,
     ),
     width: line.width / scale,
     height: line.height / scale,
     angle: textArea.angle + Math.atan(line.slope),
-    strength: line.ink,
     glyphCount: line.glyphs.length,
     ink,
   }));
 }
 
-/** Like findTextLines, but corrects a `textHeight` that dotted or faded print made too low. */
-export function findTextLinesAtOwnHeight(ink, textArea) {
-  const lines = findTextLines(ink, textArea);
+function measureTextHeight(lines) {
   const longLines = lines
     .slice(0, MEASURED_LINE_COUNT)
-    .filter(({ width, height }) => width > MIN_SLOPE_LENGTH * height);
-  const textHeight = getQuantile(
+    .filter(({ width, height }) => width > 8 * height);
+  return getQuantile(
     longLines.map(({ height }) => height),
     0.7,
   );
+}
+
+/** Like findTextLines, but corrects a `textHeight` that dotted or faded print made too low. */
+export function findTextLinesAtOwnHeight(ink, textArea, correctionCount = 0) {
+  const lines = findTextLines(ink, textArea);
+  const textHeight = measureTextHeight(lines);
   const isTooLow = textHeight > MAX_HEIGHT_ERROR * textArea.textHeight;
-  return isTooLow ? findTextLines(ink, { ...textArea, textHeight }) : lines;
+  if (!isTooLow || correctionCount === MAX_CORRECTION_COUNT) return lines;
+  const isDotted = textArea.isDotted || textHeight > DOTTED_HEIGHT_ERROR * textArea.textHeight;
+  return findTextLinesAtOwnHeight(ink, { ...textArea, textHeight, isDotted }, correctionCount + 1);
 }
