@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { SearchBar } from '../../components/controls/SearchBar';
 import { EmptyState } from '../../components/display/EmptyState';
+import { NoSearchResults } from '../../components/display/NoSearchResults';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { useGroupedListProps } from '../../components/layout/useGroupedListProps';
@@ -43,16 +44,7 @@ function ServiceHistory({ bike, services, readings, documents, addAction }) {
     </>
   );
   const emptyState = hasServices ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('history.noMatch.title')}
-      message={t('history.noMatch.message')}
-      action={{
-        label: t('history.noMatch.action'),
-        variant: 'outlined',
-        onPress: () => setQuery(''),
-      }}
-    />
+    <NoSearchResults keyPrefix="history.noMatch" onClearQuery={() => setQuery('')} />
   ) : (
     <EmptyState
       icon="construct-outline"

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchBar } from '../../../components/controls/SearchBar';
-import { EmptyState } from '../../../components/display/EmptyState';
+import { NoSearchResults } from '../../../components/display/NoSearchResults';
 import { Spinner } from '../../../components/display/Spinner';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { sortByDateProximity } from '../../../domain/history/sortByDateProximity';
@@ -21,16 +21,7 @@ export function LinkDocumentScreen({ route, navigation }) {
   const search = useDocumentSearch(sortedDocuments);
 
   const noMatchState = (
-    <EmptyState
-      icon="search-outline"
-      title={t('documents.noMatch.title')}
-      message={t('documents.noMatch.query.message')}
-      action={{
-        label: t('documents.noMatch.query.action'),
-        variant: 'outlined',
-        onPress: search.clearQuery,
-      }}
-    />
+    <NoSearchResults keyPrefix="history.document.noMatch" onClearQuery={search.clearQuery} />
   );
   return (
     <ListScreen

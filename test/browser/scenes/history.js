@@ -1,3 +1,4 @@
+import { searchDocuments } from '../support/documents';
 import { addService, getOdometerTile } from '../support/historySteps';
 import { openEmptySection, openSampleBike, openSampleSection } from './openers';
 
@@ -17,6 +18,11 @@ async function openChainEntry(app) {
 async function openNewEntry(app) {
   await openHistory(app);
   await app.tapButton(app.t('history.add'));
+}
+
+async function openDocumentLinking(app) {
+  await openNewEntry(app);
+  await app.tapButton(app.t('history.document.link'));
 }
 
 async function openReadingDialog(app) {
@@ -55,13 +61,13 @@ export const historyScenes = {
       [app.t('history.fields.cost')]: '-12',
     });
   },
-  async 'service-link-document'(app) {
-    await openNewEntry(app);
-    await app.tapButton(app.t('history.document.link'));
+  'service-link-document': openDocumentLinking,
+  async 'service-link-no-match'(app) {
+    await openDocumentLinking(app);
+    await searchDocuments(app, 'Tandem');
   },
   async 'service-editor-linked'(app) {
-    await openNewEntry(app);
-    await app.tapButton(app.t('history.document.link'));
+    await openDocumentLinking(app);
     await app.getButton(/48[.,]90/).click();
   },
   async 'service-delete'(app) {

@@ -1,9 +1,8 @@
-import { createFormatters } from '../../../domain/formatters';
 import { buildTimeline } from '../../../domain/timeline/buildTimeline';
 import { describeTimelineEntry } from '../../../domain/timeline/describeTimelineEntry';
 import { listTimelineItems } from '../../../domain/timeline/listTimelineItems';
-import { createI18n } from '../../../locales/createI18n';
 import { buildBike } from '../../support/buildBike';
+import { createLocalization } from '../../support/createLocalization';
 import { buildService } from '../../support/historyBuilders';
 
 const NO_RECORDS = { bike: buildBike(), services: [], documents: [], incidents: [], reminders: [] };
@@ -80,11 +79,7 @@ test.each([
 });
 
 test('each type of entry has its texts', () => {
-  const context = {
-    t: createI18n('en').t,
-    formatters: createFormatters({ locale: 'en-GB', unit: 'km' }),
-    bike: RECORDS.bike,
-  };
+  const context = { ...createLocalization(), bike: RECORDS.bike };
 
   expect(buildTimeline(RECORDS).map((entry) => describeTimelineEntry(entry, context))).toEqual([
     { title: 'Purchase', detail: 'Radhaus', amountText: '€3,299.00' },
