@@ -66,7 +66,5 @@ export function useAttachmentPicker({ purpose, bikeId }) {
     return draft ?? attachment;
   }
 
-  const discard = (draft) => discardDrafts(platform.files, [draft]);
-
-  return { pickFrom, requestAttachments, rotate, discard, isBusy, error };
+  return { pickFrom, requestAttachments, rotate, isBusy, error };
 }

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
   text: {
     flex: 1,
-    minWidth: '55%',
+    minWidth: '50%',
     minHeight: sizes.button,
     justifyContent: 'center',
     paddingLeft: spacing.lg,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SOURCE_ICONS } from '../../components/attachments/useAttachmentPicker';
 import { Button, ButtonRow } from '../../components/controls/Button';
 import { ChipGroup } from '../../components/controls/ChipGroup';
@@ -14,6 +14,9 @@ import { joinParts } from '../../domain/text';
 import { useBike } from '../../services/bikes.service';
 import { useAddPhotos, usePhotos } from '../../services/photos.service';
 import { PhotoTile, TILE_MARGIN } from './PhotoTile';
+
+// From here on, words no longer fit under half-width pictures.
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 const filterBySubject = (photos, subject) =>
   subject ? photos.filter((photo) => photo.subject === subject) : photos;
@@ -80,6 +83,7 @@ export function PhotosScreen({ route, navigation }) {
   const bike = useBike(bikeId);
   const photos = usePhotos(bikeId);
   const addPhotos = useAddPhotos({ bikeId, subject });
+  const columnCount = useWindowDimensions().fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
   if (!bike || !photos) return <LoadingScreen title={t('photos.title')} />;
 
   const shownPhotos = filterBySubject(photos, subject);
@@ -108,7 +112,7 @@ export function PhotosScreen({ route, navigation }) {
         />
       )}
       hasItemGap={false}
-      listProps={{ numColumns: 2, contentContainerStyle: styles.grid }}
+      listProps={{ numColumns: columnCount, contentContainerStyle: styles.grid }}
       empty={<NoPhotos subject={subject}>{addButtons}</NoPhotos>}
       footer={shownPhotos.length > 0 && addButtons}
     />
