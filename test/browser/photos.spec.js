@@ -93,3 +93,13 @@ test('deleting the last photo returns to the empty grid and leaves no file', asy
   await expect(app.getText('No photos yet')).toBeVisible();
   await expect.poll(() => listStoredFiles(page)).toEqual({ attachments: [], thumbnails: [] });
 });
+
+test('the grid mounts only the photos near the screen', async ({ app }) => {
+  const picture = await buildJpeg({ width: 40, height: 30 });
+
+  await pickFromLibrary(app, Array(30).fill(picture));
+  await app.getByRole('radio', 'All · 30').waitFor({ timeout: 90_000 });
+  await app.waitUntilSettled();
+
+  expect(await app.getRow('Photo').count()).toBeLessThan(20);
+});
