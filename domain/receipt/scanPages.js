@@ -71,5 +71,5 @@ export async function scanPages(pages, { today, prefersMonthFirst, signal, onPro
     reportProgress(1);
   }
   flushTextLayers();
-  return mergePages(suggestions);
+  return mergePages(suggestionLists);
 }
