@@ -86,7 +86,7 @@ async function saveDocumentAndFrameNumber(transaction, { frameNumber, ...documen
 /** Takes the parameters of saveDocument, and an optional `frameNumber` for the document's bike. */
 export const useSaveDocument = () => useTransaction(saveDocumentAndFrameNumber);
 
-async function deleteDocument(transaction, documentId) {
+export async function deleteDocument(transaction, documentId) {
   await clearServiceLinks(transaction, documentId);
   await transaction.remove('scannedTexts', documentId);
   await transaction.remove('documents', documentId);

@@ -1,4 +1,4 @@
-import { saveDocument } from '../../services/documents.service';
+import { deleteDocument, saveDocument } from '../../services/documents.service';
 import { deleteBike } from '../../storage/deleteBike';
 import { listDocumentPages } from '../../domain/schemas/document';
 import { StorageFullError } from '../../domain/errors';
@@ -53,4 +53,12 @@ test('on a full disk, replacing the pages changes nothing and leaves no file', a
   ).rejects.toThrow(StorageFullError);
   expect(await readGarage(garage)).toEqual(expectedGarage);
   expect(await garage.files.listNames('attachments')).toHaveLength(4);
+});
+
+test('deleting a document removes its scanned text and keeps its service entry unlinked', async () => {
+  const { store } = await openGarage();
+  await store.runTransaction((transaction) => deleteDocument(transaction, 'invoice'));
+
+  expect(await store.getAll('scannedTexts')).toEqual([]);
+  expect(await store.getAll('services')).toMatchObject([{ id: 'chain', documentId: null }]);
 });
