@@ -39,9 +39,10 @@ export function createPdfReader({ files, openConnection }) {
     if (byteCount > MAX_PDF_MEGABYTES * BYTES_PER_MEGABYTE) {
       throw createTooLargeError(`The PDF at uri "${uri}" has ${byteCount} bytes`);
     }
+    // Read before the page loads: a draft's file is removed as soon as its editor closes.
+    const base64 = await files.readBase64(uri);
     openUri = null;
     if (!connection || connection.isClosed()) connection = await openConnection();
-    const base64 = await files.readBase64(uri);
     for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
       const chunk = base64.slice(offset, offset + CHUNK_LENGTH);
       await connection.sendCommand('appendChunk', { base64: chunk });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchBar } from '../../components/controls/SearchBar';
 import { EmptyState } from '../../components/display/EmptyState';
+import { NoSearchResults } from '../../components/display/NoSearchResults';
 import { BikeDrawing } from '../../components/drawings/BikeDrawing';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
@@ -35,16 +36,7 @@ export function GarageScreen({ navigation }) {
         action={addAction}
       />
     ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('garage.noMatch.title')}
-        message={t('garage.noMatch.message')}
-        action={{
-          label: t('garage.noMatch.action'),
-          variant: 'outlined',
-          onPress: () => setQuery(''),
-        }}
-      />
+      <NoSearchResults keyPrefix="garage.noMatch" onClearQuery={() => setQuery('')} />
     );
 
   return (

@@ -2,12 +2,11 @@ import '../support/mockPhoneLibraries';
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { PhoneApp } from '../../index';
+import { findText, WAIT_OPTIONS } from '../support/phoneSteps';
 
-const WAIT_OPTIONS = { timeout: 60_000 };
 const { disk } = Paths.document;
 const initialFreeBytes = disk.freeBytes;
 
-const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
 const tap = async (label) =>
   fireEventAsync.press(await screen.findByLabelText(label, {}, WAIT_OPTIONS));
 
