@@ -6,8 +6,12 @@ const { paper, navy, navyLight, accent, text, textSecondary, textOnNavy, line, t
 const PIXELS_PER_POINT = 4 / 3;
 // A page as tall as the paper could round up and spill onto a blank sheet.
 const ROUNDING_MARGIN_PX = 3;
-// What the page's margins, header and footer, a section head and a caption leave to a picture.
-const DOCUMENT_PAGE_INSET_PX = 290;
+// The height of a page's margins, header and footer, and of a section head.
+const PAGE_FRAME_HEIGHT_PX = 216;
+const CAPTION_HEIGHT_PX = 36;
+// At most 4:3 in half the page's width.
+const MAX_LARGE_PHOTO_HEIGHT_PX = 255;
+const LARGE_PHOTO_ROW_COUNT = 3;
 
 // Android's WebView enlarges text below 8px. Lines are pseudo-elements, because borders snap to
 // device pixels and would give rows different heights on the screen and on paper.
@@ -90,18 +94,24 @@ h3 { padding: 5px 12px; border-radius: 6px; font-size: 12px; background: ${tint}
 .pictures { padding: 4px 0 10px; }
 .picture { border-radius: 10px; overflow: hidden; background: ${tint}; }
 .picture img { width: 100%; height: 100%; object-fit: contain; }
-.two-columns .picture { height: 255px; }
 .three-columns .picture { height: 166px; }
-figcaption { padding-top: 5px; font-size: 11px; line-height: 16px; }`;
+figcaption { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 12px;
+  padding-top: 5px; font-size: 11px; line-height: 16px; }`;
 
 export function buildReportStyles({ width, height }) {
   const widthPx = Math.floor(width * PIXELS_PER_POINT);
   const heightPx = Math.floor(height * PIXELS_PER_POINT) - ROUNDING_MARGIN_PX;
+  const blockAreaPx = heightPx - PAGE_FRAME_HEIGHT_PX;
+  const largePhotoPx = Math.min(
+    MAX_LARGE_PHOTO_HEIGHT_PX,
+    Math.floor(blockAreaPx / LARGE_PHOTO_ROW_COUNT) - CAPTION_HEIGHT_PX,
+  );
   return `${BASE_STYLES}${PAGE_STYLES}${SECTION_STYLES}${COVER_STYLES}
 @page { size: ${width}pt ${height}pt; margin: 0; }
 .pages { width: ${widthPx}px; }
 .page { width: ${widthPx}px; height: ${heightPx}px; }
-.full-page .picture { height: ${heightPx - DOCUMENT_PAGE_INSET_PX}px; padding: 10px; }`;
+.two-columns .picture { height: ${largePhotoPx}px; }
+.full-page .picture { height: ${blockAreaPx - 2 * CAPTION_HEIGHT_PX}px; padding: 10px; }`;
 }
 
 export const PREVIEW_STYLES = `
