@@ -15,17 +15,19 @@ const MIN_LEGIBILITY = 0.5;
 const CLEAR_LEAD_RATIO = 4;
 // The other letters and digits look like some character upside down too.
 const ASYMMETRIC_CHARACTER_PATTERN = /[a-gjkmp-rtvwy2-57]/gi;
+const DIGIT_WEIGHT = 0.15;
 
 const turnAround = (region) => ({ ...region, angle: region.angle + Math.PI });
+
+const weighCharacters = (text) =>
+  (text.match(ASYMMETRIC_CHARACTER_PATTERN)?.length ?? 0) +
+  DIGIT_WEIGHT * text.replace(/\D/g, '').length;
 
 const measureLegibility = (words) =>
   sum(
     words
       .filter(({ text }) => /\w{3}/.test(text))
-      .map(
-        ({ text, confidence }) =>
-          (text.match(ASYMMETRIC_CHARACTER_PATTERN)?.length ?? 0) * confidence ** 4,
-      ),
+      .map(({ text, confidence }) => weighCharacters(text) * confidence ** 4),
   );
 
 async function readSamples(lines, lineReader) {

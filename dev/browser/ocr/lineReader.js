@@ -1,10 +1,13 @@
-import { createWorker, OEM, PSM } from 'tesseract.js';
+import { createScheduler, createWorker, OEM, PSM } from 'tesseract.js';
 
 import { encodePgm } from './image/grayImage';
 import { renderLine } from './renderLine';
 
 // The input height of each language's network. Any other height would be resampled again.
 const IMAGE_HEIGHTS = { deu: 48, eng: 36 };
+// German reads every line, and English only the doubtful ones.
+const WORKER_COUNTS = { deu: 2, eng: 1 };
+const OUTPUT_FORMATS = { text: false, tsv: true };
 const TSV_WORD_LEVEL = '5';
 
 async function startWorker(language, workerOptions) {
@@ -35,23 +38,33 @@ function parseWords(tsv, toLineOffset) {
     .filter((word) => word.text);
 }
 
-/** Starts Tesseract once per language. `workerOptions` tells tesseract.js where its files are. */
+async function startScheduler(language, workerOptions) {
+  const scheduler = createScheduler();
+  const workers = await Promise.all(
+    Array.from({ length: WORKER_COUNTS[language] }, () => startWorker(language, workerOptions)),
+  );
+  for (const worker of workers) scheduler.addWorker(worker);
+  return scheduler;
+}
+
+/** Starts Tesseract for each language. `workerOptions` tells tesseract.js where its files are. */
 export async function createLineReader(workerOptions) {
   const [deu, eng] = await Promise.all(
-    ['deu', 'eng'].map((language) => startWorker(language, workerOptions)),
+    ['deu', 'eng'].map((language) => startScheduler(language, workerOptions)),
   );
-  const workers = { deu, eng };
-  return {
-    /** Resolves to words `{ text, confidence, start, end }`, measured from the line's centre. */
-    async readLine(line, { language, ...style }) {
-      const { image, region } = renderLine(line, IMAGE_HEIGHTS[language], style);
-      const { data } = await workers[language].recognize(
-        encodePgm(image),
-        {},
-        { text: false, tsv: true },
-      );
-      return parseWords(data.tsv, (x) => (x / image.width - 0.5) * region.width);
-    },
-    terminate: () => Promise.all([deu.terminate(), eng.terminate()]),
-  };
+  const schedulers = { deu, eng };
+
+  /** Resolves to words `{ text, confidence, start, end }`, measured from the line's centre. */
+  async function readLine(line, { language, ...style }) {
+    const { image, region } = renderLine(line, IMAGE_HEIGHTS[language], style);
+    const { data } = await schedulers[language].addJob(
+      'recognize',
+      encodePgm(image),
+      {},
+      OUTPUT_FORMATS,
+    );
+    return parseWords(data.tsv, (x) => (x / image.width - 0.5) * region.width);
+  }
+
+  return { readLine, terminate: () => Promise.all([deu.terminate(), eng.terminate()]) };
 }

@@ -2,6 +2,14 @@
 import { groupBy } from '../../../domain/collections';
 import { maxBy, sum } from '../../../domain/receipt/statistics';
 
+// Words of different readings overlap a little even where they are neighbours.
+const MAX_NEIGHBOR_OVERLAP = 0.25;
+// Tesseract gives no confidence to many right words, so every reading keeps some vote.
+const BASE_VOTE = 0.15;
+const SPLIT_PENALTY = 0.2;
+const UNCONFIRMED_AGREEMENT = 0.3;
+const MIN_UNCONFIRMED_CONFIDENCE = 0.5;
+
 const countCharacters = (words) => sum(words.map((word) => word.text.length));
 
 export const getReadingText = (words) => words.map((word) => word.text).join(' ');
@@ -31,7 +39,7 @@ function alignReadings(readings) {
   const parts = [];
   let partEnd = -Infinity;
   for (const word of words) {
-    if (word.start + 0.25 * (word.end - word.start) >= partEnd) parts.push([]);
+    if (word.start + MAX_NEIGHBOR_OVERLAP * (word.end - word.start) >= partEnd) parts.push([]);
     parts.at(-1).push(word);
     partEnd = Math.max(partEnd, word.end);
   }
@@ -40,14 +48,16 @@ function alignReadings(readings) {
 
 // Agreement between readings raises the confidence, and dissent lowers it.
 function voteOnPart(alternatives) {
-  const getVotes = (group) => sum(group.map((words) => 0.15 + getReadingConfidence(words) ** 2));
+  const getVotes = (group) =>
+    sum(group.map((words) => BASE_VOTE + getReadingConfidence(words) ** 2));
   const groups = groupBy(alternatives, getSpelling);
   const winners = maxBy(groups.values(), getVotes);
   const words = maxBy(
     winners,
-    (candidate) => getReadingConfidence(candidate) - 0.2 * candidate.length,
+    (candidate) => getReadingConfidence(candidate) - SPLIT_PENALTY * candidate.length,
   );
-  const agreement = winners.length > 1 ? getVotes(winners) / getVotes(alternatives) : 0.3;
+  const agreement =
+    winners.length > 1 ? getVotes(winners) / getVotes(alternatives) : UNCONFIRMED_AGREEMENT;
   return words.map((word) => ({ ...word, confidence: (word.confidence + agreement) / 2 }));
 }
 
@@ -55,6 +65,8 @@ function voteOnPart(alternatives) {
 export const voteOnReadings = (readings) =>
   alignReadings(readings)
     .filter(
-      (alternatives) => alternatives.length > 1 || getReadingConfidence(alternatives[0]) > 0.5,
+      (alternatives) =>
+        alternatives.length > 1 ||
+        getReadingConfidence(alternatives[0]) > MIN_UNCONFIRMED_CONFIDENCE,
     )
     .flatMap(voteOnPart);

@@ -16,52 +16,62 @@ const FIRST_READING_PROGRESS = 0.7;
 
 const isPooled = ({ field }) => POOLED_FIELDS.includes(field);
 
-async function rereadLine(readLine, styles, lineReader) {
+async function rereadLine(transcript, styles, lineReader) {
   for (const style of styles.slice(1)) {
-    readLine.readings.push(await lineReader.readLine(readLine.line, style));
-    if (areInAgreement(readLine.readings)) break;
+    transcript.readings.push(await lineReader.readLine(transcript.line, style));
+    if (areInAgreement(transcript.readings)) break;
   }
-  readLine.words = voteOnReadings(readLine.readings);
+  transcript.words = voteOnReadings(transcript.readings);
+}
+
+// A transcript holds a `line`, its `readings` so far, and the `words` that they agree on.
+function readEachLine(lines, style, { lineReader, onProgress }) {
+  let readCount = 0;
+  return Promise.all(
+    lines.map(async (line) => {
+      const words = await lineReader.readLine(line, style);
+      readCount++;
+      onProgress?.(LAYOUT_PROGRESS + (FIRST_READING_PROGRESS * readCount) / lines.length);
+      return { line, words, readings: [words] };
+    }),
+  );
 }
 
 /** Reads RGBA `pixels` (`{ width, height, data }`) and resolves to OcrSuggestion[]. */
 export async function recognizeImage(pixels, { lineReader, today, prefersMonthFirst, onProgress }) {
   const layout = await findUprightLines(convertToGray(pixels), lineReader);
   if (!layout) return [];
-  const { lines, angle, samples } = layout;
-  const styles = fitStylesToFont(samples);
-  const readLines = [];
-  for (const line of lines) {
-    onProgress?.(LAYOUT_PROGRESS + (FIRST_READING_PROGRESS * readLines.length) / lines.length);
-    const words = await lineReader.readLine(line, styles[0]);
-    readLines.push({ line, words, readings: [words] });
-  }
+  const styles = fitStylesToFont(layout.samples);
+  const transcripts = await readEachLine(layout.lines, styles[0], { lineReader, onProgress });
 
   function extractFrom(selectWords) {
-    const boxes = readLines.flatMap((readLine) =>
-      convertToBoxes(readLine.line, selectWords(readLine), angle),
+    const boxes = transcripts.flatMap((transcript) =>
+      convertToBoxes(transcript.line, selectWords(transcript), layout.angle),
     );
     return extractSuggestions([boxes], { today, prefersMonthFirst });
   }
 
   let suggestions = extractFrom(({ words }) => words);
   for (let round = 0; round < REREADING_ROUND_COUNT; round++) {
-    const doubtfulLines = selectDoubtfulLines(readLines, suggestions);
-    if (doubtfulLines.size === 0) break;
-    for (const readLine of doubtfulLines) await rereadLine(readLine, styles, lineReader);
+    const doubtfulLines = selectDoubtfulLines(transcripts, suggestions);
+    if (doubtfulLines.length === 0) break;
+    await Promise.all(
+      doubtfulLines.map((transcript) => rereadLine(transcript, styles, lineReader)),
+    );
     suggestions = extractFrom(({ words }) => words);
   }
 
-  const disputedLines = readLines.filter(({ readings }) => readings.length > 2);
-  const alternatives = styles
-    .map((_style, index) => index)
+  // The voted text counts twice, beside the text of each style that took part in a dispute.
+  const disputedLines = transcripts.filter(({ readings }) => readings.length > 2);
+  const alternatives = [...styles.keys()]
     .filter((index) => disputedLines.some(({ readings }) => readings[index]))
     .map((index) => extractFrom(({ words, readings }) => readings[index] ?? words));
+  const pooledLists = [suggestions, suggestions, ...alternatives].map((list) =>
+    list.filter(isPooled),
+  );
   onProgress?.(1);
   return [
-    ...poolSuggestions(
-      [suggestions, suggestions, ...alternatives].map((list) => list.filter(isPooled)),
-    ),
+    ...poolSuggestions(pooledLists),
     ...suggestions.filter((suggestion) => !isPooled(suggestion)),
   ];
 }

@@ -11,21 +11,21 @@ const MIN_LINE_GAP = 0.1;
 const MAX_BLURRED_SCALE = 1.5;
 const PAPER_QUANTILE = 0.6;
 const STROKE_QUANTILE = 0.98;
-// A margin row with this share of the line's mean ink belongs to another line, not to an umlaut.
-const MIN_NEIGHBOR_INK = 0.3;
+// A margin row with this share of the middle row's ink belongs to another line, not to an umlaut.
+const MIN_NEIGHBOR_INK = 0.16;
 
 // Clears a margin from its emptiest row outwards. `rows` run from the text to the image's edge.
-function eraseNeighbor(rows, meanRowInk) {
+function eraseNeighbor(rows, middleRowInk) {
   const gap = maxBy(rows, (row) => -sum(row));
-  if (sum(rows.at(-1)) - sum(gap) < MIN_NEIGHBOR_INK * meanRowInk) return;
+  if (sum(rows.at(-1)) - sum(gap) < MIN_NEIGHBOR_INK * middleRowInk) return;
   for (const row of rows.slice(rows.indexOf(gap))) row.fill(0);
 }
 
 function eraseNeighbors({ width, height, data }, marginRowCount) {
   const rows = Array.from({ length: height }, (_, y) => data.subarray(y * width, (y + 1) * width));
-  const meanRowInk = sum(data) / height;
-  eraseNeighbor(rows.slice(0, marginRowCount).reverse(), meanRowInk);
-  eraseNeighbor(rows.slice(-marginRowCount), meanRowInk);
+  const middleRowInk = sum(rows[Math.floor(height / 2)]);
+  eraseNeighbor(rows.slice(0, marginRowCount).reverse(), middleRowInk);
+  eraseNeighbor(rows.slice(-marginRowCount), middleRowInk);
 }
 
 /**

@@ -51,8 +51,8 @@ function listSourceLines(valueLines, [top, ...runnersUp]) {
   return sourceLines.filter(({ words }) => !isCertain(words.filter(holdsValue)));
 }
 
-function selectForField(field, readLines, suggestions) {
-  const valueLines = readLines.filter(({ words }) =>
+function selectForField(field, transcripts, suggestions) {
+  const valueLines = transcripts.filter(({ words }) =>
     VALUE_PATTERNS[field].test(getReadingText(words)),
   );
   const sourceLines = listSourceLines(
@@ -66,13 +66,14 @@ function selectForField(field, readLines, suggestions) {
 }
 
 /** Picks the lines that are worth reading again, given what has been extracted from them so far. */
-export function selectDoubtfulLines(readLines, suggestions) {
-  const linesReadOnce = readLines.filter(({ readings }) => readings.length === 1);
+export function selectDoubtfulLines(transcripts, suggestions) {
+  const linesReadOnce = transcripts.filter(({ readings }) => readings.length === 1);
   const selections = Object.keys(VALUE_PATTERNS).map((field) =>
     selectForField(field, linesReadOnce, suggestions),
   );
   if ([...EXPECTED_FIGURES, 'vendor'].some((field) => isUnsure(field, suggestions))) {
-    selections.push(linesReadOnce.filter(isIllegibleText));
+    // Short lines go first: they are the labels and figures, and cost least.
+    selections.push(linesReadOnce.filter(isIllegibleText).reverse());
   }
-  return new Set(selections.flatMap((lines) => lines.slice(0, MAX_LINES_PER_FIELD)));
+  return [...new Set(selections.flatMap((lines) => lines.slice(0, MAX_LINES_PER_FIELD)))];
 }

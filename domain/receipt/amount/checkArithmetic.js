@@ -3,6 +3,7 @@ import { isPlausibleTax, isTotal } from './findFigures';
 
 const MAX_ADJUSTMENT_COUNT = 4;
 const MAX_FIGURES_PER_ROLE = 12;
+const DWARFING_RATIO = 3;
 const TAX_RATE_PATTERN = /(?:^|[^\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
 const ADJUSTMENT_SIGNS = {
   tax: [1, 0],
@@ -92,6 +93,7 @@ export function createArithmeticCheck(figures, text) {
   const payments = listCents(({ role }) => role === 'payment');
   const totals = listCents(isTotal);
   const sums = listCents(isSum);
+  const rivals = sums.length > 0 ? sums : listCents(({ role }) => !role);
   const taxRates = listTaxRates(text);
   const column = [...groupBy(figures, ({ row }) => row).values()].map(
     (group) => group[group.length - 1],
@@ -112,6 +114,12 @@ export function createArithmeticCheck(figures, text) {
       .filter((tax) => printedCents.has(tax)),
     ...taxes.filter((tax) => printedCents.has(gross - tax) && isPlausibleTax(tax, gross - tax)),
   ];
+  // Some tills call the change "balance".
+  const isChange = (cents) =>
+    cents !== totals[0] &&
+    cents === totals[totals.length - 1] &&
+    changes.length === 0 &&
+    payments.includes(totals[0] + cents);
   const hasTaxAdded = (net) =>
     taxRates
       .map((rate) => Math.round((net * rate) / 100))
@@ -127,13 +135,13 @@ export function createArithmeticCheck(figures, text) {
     sumsItems: itemSums.has(cents),
     isSuperseded: superseded.has(cents),
     precedesSurcharge: interimTotals.has(cents),
-    isRemainder: remainders.has(cents),
+    isRemainder: remainders.has(cents) || isChange(cents),
     leavesChange: changes.some((change) => printedCents.has(cents + change)),
     isTendered: changes.some(
       (change) =>
         sums.includes(cents - change) ||
         (cents === Math.max(...payments) && cents % 100 === 0 && !sums.includes(cents)),
     ),
-    isDwarfed: sums.filter((sum) => sum > 3 * cents).length > sums.length / 3,
+    isDwarfed: rivals.filter((rival) => rival > DWARFING_RATIO * cents).length > rivals.length / 3,
   });
 }

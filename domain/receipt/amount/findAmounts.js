@@ -47,6 +47,8 @@ const WEIGHTS = {
 };
 
 const MISREAD_TOTAL_WEIGHT = 3.4;
+const MAX_SETTLED_FIGURE_COUNT = 20;
+const ROUNDING_PATTERN = /ound(ing|ed)|round.?(off|adj)|rundung/i;
 const MAX_REPEAT_COUNT = 3;
 const LARGE_PRINT_RATIO = 1.25;
 const CASH_ROUNDING_STEP = 5;
@@ -73,10 +75,10 @@ export function findAmounts(rows, text) {
     figure.hasDecimals && getRoleWeight(figure) >= 0 ? figure.cents : 0,
   );
   const labelledTotal = maxBy(figures.filter(isTotal), getRoleWeight);
-  const hasRounding = /ound(ing|ed)|round.?(off|adj)|rundung/i.test(text);
+  const hasRounding = ROUNDING_PATTERN.test(text);
   const settledCents = figures
-    .filter((figure) => getRoleWeight(figure) > 1)
-    .slice(-20)
+    .filter((figure) => getRoleWeight(figure) > ROLE_WEIGHTS.amount)
+    .slice(-MAX_SETTLED_FIGURE_COUNT)
     .map(({ cents }) => cents);
   const typicalHeight = getMedian(rows.map((row) => row.height));
 

@@ -24,7 +24,7 @@ export function inferDateOrder(printedDates, text) {
     hasDayFirstDate: printedDates.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst),
     hasUsAddress: US_ADDRESS_PATTERN.test(text),
     hasUsPhoneNumber: /(\([2-9]\d\d\) ?|\b[2-9]\d\d[-.])\d{3}[-.]\d{4}\b/.test(text),
-    hasSalesTax: /sales tax\b/i.test(text),
+    hasSalesTax: /sales tax\b|^tax\b.{0,12}\$/im.test(text),
     hasValueAddedTax: /\b(VAT|GST|ABN)\b|tax invoice/i.test(text),
     hasOtherCurrency: /[€£₹]|\b(EUR|GBP|CHF|AUD|NZD|MYR|RM)(?![A-Za-z])/.test(text),
     isGerman: /\b(mwst|ust|summe|datum|rechnung|betrag)\b/i.test(text),

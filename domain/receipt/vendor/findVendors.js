@@ -40,6 +40,7 @@ const WEIGHTS = {
   // Layout
   isLabelledSeller: 7,
   isSenderLine: 2.5,
+  isWrapped: 1.4,
   closenessToTop: 3,
   printSize: 1,
   headsAddress: 1,
@@ -53,6 +54,9 @@ const FOOTER_ROW_COUNT = 25;
 const TOP_DECAY = 0.7;
 const LEGIBLE_CONFIDENCE = 0.75;
 const MIN_KEY_LENGTH = 4;
+const VARIANT_WEIGHT = -2;
+const MAX_SMUDGE_LEGIBILITY = 0.7;
+const MAX_DOMAIN_COUNT = 20;
 const MIN_SCORE = -1;
 const DOMAIN_PATTERN =
   /(?:www\. ?|@|\/\/)([a-z0-9-]{3,40})|\b([a-z0-9-]{3,40})\.(?:com|de|at|ch|co|net|org|eu)\b/g;
@@ -110,6 +114,7 @@ function describeLayout({ cell, firstCell, isSenderLine }, { senderCells, typica
   return {
     isLabelledSeller,
     isSenderLine,
+    isWrapped: firstCell !== cell,
     isCustomer: !isLabelledSeller && (followsCustomerLabel || followsSenderLine),
     printSize: clamp(cell.height / typicalHeight - 1, 0, 1),
     headsAddress: cellsBelow.slice(0, 3).some(({ text }) => isAddress(text)),
@@ -134,12 +139,18 @@ function describeMentions({ name, key, cell }, { names, domains }) {
   };
 }
 
+// A name or an address pushes what follows away from the top. A title hardly does, a smudge not.
+function getTopDecay({ isFragment, illegibility, isBoilerplate }) {
+  if (isFragment || 1 - illegibility <= MAX_SMUDGE_LEGIBILITY) return 1;
+  return isBoilerplate ? Math.sqrt(TOP_DECAY) : TOP_DECAY;
+}
+
 // Spellings of the winning name, such as a logo and the legal name, are no rivals to it.
 function demoteVariants(candidates) {
   const best = maxBy(candidates, ({ score }) => score);
   return candidates.map((candidate) =>
     candidate !== best && overlapsKey(candidate.key, best.key)
-      ? { ...candidate, score: candidate.score - 2 }
+      ? { ...candidate, score: candidate.score + VARIANT_WEIGHT }
       : candidate,
   );
 }
@@ -156,10 +167,9 @@ export function findVendors(rows, text) {
     senderCells: names.filter(({ isSenderLine }) => isSenderLine).map(({ cell }) => cell),
     typicalHeight: getMedian(rows.map((row) => row.height)),
     domains: [...text.toLowerCase().matchAll(DOMAIN_PATTERN)]
-      .slice(0, 20)
+      .slice(0, MAX_DOMAIN_COUNT)
       .map(([, host, bareHost]) => getNameKey(host ?? bareHost)),
   };
-  // Only a plausible name or an address uses up the top position, not a smudge or a title.
   let closenessToTop = 1;
   const candidates = names.map((entry) => {
     const wording = describeWording(entry);
@@ -169,10 +179,8 @@ export function findVendors(rows, text) {
       ...describeMentions(entry, paper),
       closenessToTop,
     };
-    if (entry.firstCell !== entry.cell)
-      evidence.closenessToTop = Math.min(1, closenessToTop / TOP_DECAY) + 0.2;
-    if (!wording.isFragment && wording.illegibility < 0.3)
-      closenessToTop *= wording.isBoilerplate ? Math.sqrt(TOP_DECAY) : TOP_DECAY;
+
+    closenessToTop *= getTopDecay(wording);
     return {
       value: entry.name,
       key: entry.key,

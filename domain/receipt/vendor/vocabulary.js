@@ -6,7 +6,7 @@ const LEGAL_FORMS = matchAny(
   /g?GmbH|GMBH|mbH|UG|AG|KG|[Oo]HG|GbR|e\. ?(?:K|Kfm|Kfr|V|U)|eG/,
   /Ltd|LTD|Limited|LIMITED|LLC|LLP|PLC|plc|PLT|Inc|INC|Corp|CORP|Corporation|Pty|Pte/,
   /SDN|Sdn|B[Hh][Dd]|BERHAD|Berhad|S\/B|SB/,
-  /B\.V|BV|N\.V|S\.A|SARL|SAS|S\.r\.l|ApS|A\/S/,
+  /B\.V|BV|N\.V|S\.A|SARL|S\.[àa] ?r\.l|SAS|S\.r\.l|ApS|A\/S/,
 ).source;
 
 const MISREAD_LEGAL_FORMS = [

@@ -52,6 +52,11 @@ describe('the gross total wins', () => {
       ],
     ],
     [
+      'over change that is called balance',
+      '15.00',
+      ['Total      15.00', 'Paid      20.00', 'Balance      5.00'],
+    ],
+    [
       'over a balance of zero',
       '850.00',
       ['Total      $850.00', 'Amount paid      $850.00', 'Balance due      $0.00'],
