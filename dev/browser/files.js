@@ -6,10 +6,13 @@ import { readBlobAsBase64 } from './readBlobAsBase64';
 const getDescendantRange = (path) => IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
 const fetchBlob = async (uri) => (await fetch(uri)).blob();
 
-const createBlob = async (content, encoding) =>
-  encoding === 'base64'
-    ? fetchBlob(`data:application/octet-stream;base64,${content}`)
-    : new Blob([content]);
+function decodeBase64(base64) {
+  const text = atob(base64);
+  return new Uint8Array(text.length).map((_byte, index) => text.charCodeAt(index));
+}
+
+const createBlob = (content, encoding) =>
+  new Blob([encoding === 'base64' ? decodeBase64(content) : content]);
 
 async function computeHash(uri) {
   const digest = await crypto.subtle.digest('SHA-256', await (await fetch(uri)).arrayBuffer());
@@ -20,7 +23,7 @@ function createWriter(saveBlob) {
   const parts = [];
   return {
     async append(content, encoding) {
-      parts.push(await createBlob(content, encoding));
+      parts.push(createBlob(content, encoding));
     },
     close: async () => saveBlob(new Blob(parts)),
     async discard() {
@@ -33,6 +36,8 @@ function createWriter(saveBlob) {
 export function createBrowserFiles(databaseName) {
   const database = createStore(databaseName, 'files');
   const urisByPath = new Map();
+  // A fetch copies the whole blob, so consecutive reads of one uri share it.
+  let openFile = null;
 
   async function readContent(path) {
     const content = await get(requireContainedPath(path), database);
@@ -115,9 +120,10 @@ export function createBrowserFiles(databaseName) {
     readBase64: async (uri) => readBlobAsBase64(await fetchBlob(uri)),
 
     writeTemporaryFile: async (fileName, content, encoding) =>
-      URL.createObjectURL(await createBlob(content, encoding)),
+      URL.createObjectURL(createBlob(content, encoding)),
     copyToTemporaryFile: async (uri) => URL.createObjectURL(await fetchBlob(uri)),
     async removeTemporaryFile(uri) {
+      if (openFile?.uri === uri) openFile = null;
       if (![...urisByPath.values()].includes(uri)) URL.revokeObjectURL(uri);
     },
     // Blob URLs do not outlive the page.
@@ -128,8 +134,8 @@ export function createBrowserFiles(databaseName) {
     },
 
     async readBytes(uri, offset, byteCount) {
-      const slice = (await fetchBlob(uri)).slice(offset, offset + byteCount);
-      return new Uint8Array(await slice.arrayBuffer());
+      if (openFile?.uri !== uri) openFile = { uri, blob: await fetchBlob(uri) };
+      return new Uint8Array(await openFile.blob.slice(offset, offset + byteCount).arrayBuffer());
     },
     convertBytesToText: (bytes, encoding) =>
       encoding === 'base64' ? readBlobAsBase64(new Blob([bytes])) : new Blob([bytes]).text(),

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { BACKUP_TYPES } from '../../storage/backup/backupSchema';
 import {
   FIXTURE_BACKUP,
@@ -72,6 +73,16 @@ test('a version 1 backup comes out with the same records, settings and bytes', a
   await app.open();
   await importBackup(app, FIXTURE_BACKUP, 'replace');
   expect(await exportBackup(app)).toMatchObject(matchBackup(FIXTURE_BACKUP));
+});
+
+test('20 MB of files come back byte for byte', async ({ app }) => {
+  const size = 5_000_000;
+  const base64 = randomBytes(size).toString('base64');
+  const files = FIXTURE_BACKUP.files.map((file) => ({ ...file, size, base64 }));
+  await app.open();
+  await importBackup(app, { ...FIXTURE_BACKUP, files }, 'replace');
+  const exported = await exportBackup(app);
+  expect(exported.files.filter((file) => file.base64 === base64).length).toBe(files.length);
 });
 
 test("Merge adds the backup's bikes to the owner's", async ({ app }) => {

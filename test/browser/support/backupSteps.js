@@ -1,4 +1,5 @@
-import { mkdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from '@playwright/test';
 
@@ -6,25 +7,23 @@ export const FIXTURE_BACKUP = JSON.parse(
   readFileSync(path.join(__dirname, '../../fixtures/format-1/backup.json')),
 );
 
-/** From any tab. `file` is a path or `{ name, mimeType, buffer }`. */
-async function pickImportFile(app, file) {
+function writeTestFile(content) {
+  const filePath = test.info().outputPath(`${randomUUID()}.json`);
+  writeFileSync(filePath, content);
+  return filePath;
+}
+
+async function pickImportFile(app, filePath) {
   await app.openTab('Settings');
-  await app.pickFiles(() => app.tapRow(app.t('backup.import.label')), file);
+  await app.pickFiles(() => app.tapRow(app.t('backup.import.label')), filePath);
 }
 
 export const pickBackup = (app, backup) =>
-  pickImportFile(app, {
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify(backup)),
-  });
+  pickImportFile(app, writeTestFile(JSON.stringify(backup)));
 
 /** Picks a sparse file of 612 MB. */
 export function pickLargeFile(app) {
-  const { outputDir } = test.info();
-  const filePath = path.join(outputDir, 'large.json');
-  mkdirSync(outputDir, { recursive: true });
-  writeFileSync(filePath, '');
+  const filePath = writeTestFile('');
   truncateSync(filePath, 612_000_000);
   return pickImportFile(app, filePath);
 }
