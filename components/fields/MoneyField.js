@@ -10,12 +10,12 @@ import { Text } from '../display/Text';
 import { CurrencySheet } from '../overlays/CurrencySheet';
 import { TextField } from './TextField';
 
-/** An amount beside the form's `currency` field. Typing a currency symbol selects that currency. */
-export function MoneyField(fieldProps) {
+/** An amount beside the field `currencyName`. Typing a currency symbol selects that currency. */
+export function MoneyField({ currencyName = 'currency', ...fieldProps }) {
   const { control, name } = fieldProps;
   const { t } = useTranslation();
   const { field: amountField } = useController({ control, name });
-  const { field: currencyField } = useController({ control, name: 'currency' });
+  const { field: currencyField } = useController({ control, name: currencyName });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function setAmountText(text) {

@@ -30,7 +30,12 @@ export const defineBikeRules = (rule) => ({
   status: rule.selection(),
   saleDate: rule.date(),
   salePrice: rule.amount(),
+  saleCurrency: rule.selection(),
 });
+
+/** Until there is a `salePrice`, its currency keeps following that of the purchase. */
+export const clearUnusedSaleCurrency = (values) =>
+  values.salePrice === null ? { ...values, saleCurrency: null } : values;
 
 const hasAnyInput = (inputs, fields) => fields.some((field) => inputs[field] !== '');
 

@@ -1,8 +1,10 @@
+import { getSaleCurrency } from './getSaleCurrency';
+
 const FIELD_FORMATTERS = {
   purchaseDate: (date, _bike, formatters) => formatters.formatDate(date),
   saleDate: (date, _bike, formatters) => formatters.formatDate(date),
   purchasePrice: (price, bike, formatters) => formatters.formatMoney(price, bike.currency),
-  salePrice: (price, bike, formatters) => formatters.formatMoney(price, bike.currency),
+  salePrice: (price, bike, formatters) => formatters.formatMoney(price, getSaleCurrency(bike)),
   odometerKm: (distanceKm, _bike, formatters) => formatters.formatDistance(distanceKm),
   batteryCapacityWh: (capacity, _bike, formatters) =>
     `${formatters.formatNumber(capacity)}\u00a0Wh`,

@@ -44,6 +44,8 @@ export const bikeSchema = z.object({
   customFields: z.array(z.object({ label: shortText.min(1), value: shortText })).default([]),
   saleDate: allowNull(calendarDate),
   salePrice: allowNull(amount),
+  // Null means `currency`.
+  saleCurrency: allowNull(currencyCode),
   createdAt: timestamp,
   updatedAt,
 });

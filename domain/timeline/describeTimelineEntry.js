@@ -1,3 +1,4 @@
+import { getSaleCurrency } from '../bikes/getSaleCurrency';
 import { joinParts } from '../text';
 
 const DESCRIBERS = {
@@ -29,16 +30,21 @@ const DESCRIBERS = {
     details: [t('timeline.reminderDone')],
     amount: null,
   }),
-  sale: (bike, { t }) => ({ title: t('timeline.types.sale'), details: [], amount: bike.salePrice }),
+  sale: (bike, { t }) => ({
+    title: t('timeline.types.sale'),
+    details: [],
+    amount: bike.salePrice,
+    currency: getSaleCurrency(bike),
+  }),
 };
 
 /** Returns the plain texts `{ title, detail, amountText }`. The last two may be empty. */
 export function describeTimelineEntry({ type, record }, { t, formatters, bike }) {
-  const { title, details, amount } = DESCRIBERS[type](record, { t, formatters });
+  const { title, details, amount, currency } = DESCRIBERS[type](record, { t, formatters });
+  const amountCurrency = currency ?? record.currency ?? bike.currency;
   return {
     title,
     detail: joinParts(details),
-    amountText:
-      amount === null ? '' : formatters.formatMoney(amount, record.currency ?? bike.currency),
+    amountText: amount === null ? '' : formatters.formatMoney(amount, amountCurrency),
   };
 }

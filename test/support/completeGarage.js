@@ -19,7 +19,7 @@ export const COMPLETE_GARAGE = {
       odometerKm: 1609.344,
       coverPhotoId: 'side',
     },
-    { ...bikeFields, id: 'gravel', name: 'Gravel' },
+    { ...bikeFields, id: 'gravel', name: 'Gravel', salePrice: 900, saleCurrency: 'CHF' },
   ],
   photos: [
     {

@@ -7,8 +7,9 @@ import { useEditor } from '../../../components/editor/useEditor';
 import { useParsedValues } from '../../../components/editor/useRecordForm';
 import { LoadingScreen } from '../../../components/layout/LoadingScreen';
 import { useSettings } from '../../../context/SettingsContext';
-import { defineBikeRules } from '../../../domain/bikes/bikeForm';
+import { clearUnusedSaleCurrency, defineBikeRules } from '../../../domain/bikes/bikeForm';
 import { HINTED_FIELDS } from '../../../domain/bikes/bikeHints';
+import { getSaleCurrency } from '../../../domain/bikes/getSaleCurrency';
 import { useBike, useDeleteBike, useSaveBike } from '../../../services/bikes.service';
 import { useBikeHints } from '../useBikeHints';
 import { EbikeFields, IdentityFields, PurchaseFields, StatusFields } from './BikeFieldGroups';
@@ -21,14 +22,15 @@ function BikeEditor({ bike, focusField, initialValues, navigation }) {
   const saveBike = useSaveBike();
   const deleteBike = useDeleteBike();
   const [invoice, setInvoice] = useState(null);
+  const record = { kind: 'bike', status: 'active', currency, ...bike, ...initialValues };
   const editor = useEditor({
-    record: { kind: 'bike', status: 'active', currency, ...bike, ...initialValues },
+    record: { ...record, saleCurrency: getSaleCurrency(record) },
     defineRules: defineBikeRules,
-    hasOtherChanges: invoice !== null,
+    hasOtherChanges: invoice !== null || initialValues !== undefined,
     saveValues: (values) =>
       saveBike.mutateAsync({
         bikeId: bike?.id,
-        values,
+        values: clearUnusedSaleCurrency(values),
         invoice: invoice && { ...invoice, title: t('bike.invoice.documentTitle') },
       }),
     onSaved: bike ? undefined : ({ id }) => navigation.replace('BikeDetail', { bikeId: id }),

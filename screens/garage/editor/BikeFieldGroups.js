@@ -83,7 +83,7 @@ export function StatusFields({ control, getFieldProps }) {
       {hasSaleFields && (
         <>
           <DateField {...getFieldProps('saleDate')} />
-          <MoneyField {...getFieldProps('salePrice')} />
+          <MoneyField {...getFieldProps('salePrice')} currencyName="saleCurrency" />
         </>
       )}
     </>

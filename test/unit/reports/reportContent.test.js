@@ -142,6 +142,19 @@ test('the Full Dossier shows every private value', () => {
   );
 });
 
+describe.each(['full', 'timeline'])('the prices in kind %s', (kind) => {
+  const soldBike = { status: 'sold', purchasePrice: 3299, salePrice: 900 };
+
+  test.each([
+    ['GBP', '£900.00'],
+    [null, '€900.00'],
+  ])('with saleCurrency %p are €3,299.00 and %s', (saleCurrency, expectedSalePrice) => {
+    const html = renderHtml(kind, buildGarage({ bike: { ...soldBike, saleCurrency } }));
+
+    expect(html.match(/[€£][\d,.]+/g)).toEqual(['€3,299.00', expectedSalePrice]);
+  });
+});
+
 test('service costs are totalled per currency', () => {
   const services = [{ cost: 49.9 }, { cost: 1299, currency: 'EUR' }, { cost: 20, currency: 'GBP' }];
 

@@ -1,0 +1,1 @@
+export const getSaleCurrency = (bike) => bike.saleCurrency ?? bike.currency;
