@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogProvider } from './components/overlays/DialogProvider';
 import { ToastHost } from './components/overlays/ToastHost';
 import { ThemeProvider } from './components/ThemeProvider';
+import { assertPlatform } from './context/assertPlatform';
 import { PdfReaderProvider } from './context/PdfReaderContext';
 import { PlatformProvider } from './context/PlatformContext';
 import { SettingsProvider } from './context/SettingsContext';
@@ -17,6 +18,7 @@ import { createQueryClient } from './services/queryClient';
 
 /** `platform` holds an implementation of each interface in context/interfaces/. */
 export function App({ platform }) {
+  assertPlatform(platform);
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>

@@ -12,6 +12,7 @@ module.exports = {
   slug: 'headbadge',
   version,
   platforms: ['android', 'ios'],
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
@@ -54,7 +55,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never requested, but expo-location links the API and App Store Connect demands a text.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
   ],

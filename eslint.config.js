@@ -39,6 +39,7 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-nested-ternary': 'error',
       'max-lines': ['error', { max: 300, skipBlankLines: true }],
+      'import/named': 'error',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': [

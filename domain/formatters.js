@@ -1,3 +1,4 @@
+import { CURRENCY_SYMBOLS } from '../constants/currencies';
 import { toLocalDate } from './dates';
 import { convertFromKm } from './distance';
 
@@ -15,12 +16,13 @@ function getIntlFormat(formatName, locale, options) {
   return intlCache.get(cacheKey);
 }
 
-// Intl prints most foreign currencies as codes. These have a symbol that no other currency uses.
+// Intl prints these as codes outside their own country, and Hermes ignores 'narrowSymbol'.
 const UNIQUE_SYMBOL_CURRENCIES = ['CZK', 'HUF', 'MYR', 'PLN', 'RON', 'THB', 'TRY', 'UAH'];
 
-const getSymbolOptions = (currency) => ({
-  currencyDisplay: UNIQUE_SYMBOL_CURRENCIES.includes(currency) ? 'narrowSymbol' : 'symbol',
-});
+const replaceCodeWithSymbol = (text, currency) =>
+  UNIQUE_SYMBOL_CURRENCIES.includes(currency)
+    ? text.replace(currency, CURRENCY_SYMBOLS[currency][0])
+    : text;
 
 // A cached DateTimeFormat keeps the time zone it was built in, which goes stale after travel.
 // So the local wall-clock time is shifted onto UTC and formatted there.
@@ -43,16 +45,20 @@ export function createFormatters({ locale, moneyLocale = locale, unit }) {
     );
   const formatNumber = (value, options = {}) =>
     getIntlFormat('NumberFormat', locale, options).format(value);
-  const formatCurrency = (amount, currency, options) =>
-    getIntlFormat('NumberFormat', moneyLocale, { style: 'currency', currency, ...options }).format(
-      amount,
-    );
+
+  function formatCurrency(amount, currency, options) {
+    const format = getIntlFormat('NumberFormat', moneyLocale, {
+      style: 'currency',
+      currency,
+      ...options,
+    });
+    return replaceCodeWithSymbol(format.format(amount), currency);
+  }
 
   return {
     formatNumber,
-    formatMoney: (amount, currency) => formatCurrency(amount, currency, getSymbolOptions(currency)),
-    formatRoundedMoney: (amount, currency) =>
-      formatCurrency(amount, currency, { ...getSymbolOptions(currency), ...NO_FRACTION }),
+    formatMoney: (amount, currency) => formatCurrency(amount, currency),
+    formatRoundedMoney: (amount, currency) => formatCurrency(amount, currency, NO_FRACTION),
     formatDistance: (distanceKm) =>
       `${formatNumber(convertFromKm(distanceKm, unit), NO_FRACTION)}\u00a0${unit}`,
     formatDate: (date) => formatInstant(date, FULL_DATE),

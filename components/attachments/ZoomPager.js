@@ -21,7 +21,7 @@ function PagerControls({ index, pageCount, onSelectIndex }) {
         isDisabled={index === 0}
         onPress={() => onSelectIndex(index - 1)}
       />
-      <Text variant="secondary" aria-live="polite">
+      <Text variant="secondary" accessibilityLiveRegion="polite">
         {t('photos.pager.position', { position: index + 1, total: pageCount })}
       </Text>
       <IconButton

@@ -17,7 +17,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }) 
         <MenuRow {...rowProps} />
       </Pressable>
       <Switch
-        aria-label={rowProps.label}
+        accessibilityLabel={rowProps.label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

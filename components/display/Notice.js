@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../../constants/theme';
 import { Button } from '../controls/Button';
+import { AlertText } from './AlertText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,13 +19,11 @@ export function Notice({ message, tone = 'neutral', icon = TONE_ICONS[tone], act
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={styles.messageRow}>
         <Icon name={icon} size={18} color={color} />
-        <Text
-          variant="secondary"
-          color={tone === 'neutral' ? color : 'text'}
-          role={tone === 'neutral' ? undefined : 'alert'}
-        >
-          {message}
-        </Text>
+        {tone === 'neutral' ? (
+          <Text variant="secondary">{message}</Text>
+        ) : (
+          <AlertText variant="secondary" color="text" message={message} />
+        )}
       </View>
       {action && <Button variant="outlined" isCompact {...action} />}
     </View>

@@ -6,7 +6,7 @@ export function Spinner({ color = 'accent', size = 'small', style }) {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors[color]}
       size={size}
       style={style}

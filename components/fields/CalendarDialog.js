@@ -5,6 +5,7 @@ import { spacing } from '../../constants/theme';
 import { useLocale } from '../../context/SettingsContext';
 import { getToday, toCalendarDate, toLocalDate } from '../../domain/dates';
 import { isMonthFirstLocale } from '../../domain/input/parseDate';
+import { ButtonRow } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 
 registerTranslation('en', en);
@@ -19,17 +20,12 @@ export function CalendarDialog({ title, date, onChange, onDismiss }) {
     onChange(calendarDate);
   }
 
-  const actions = [
-    {
-      label: t('common.today'),
-      variant: 'outlined',
-      isCompact: true,
-      onPress: () => selectDate(getToday()),
-    },
+  const buttons = [
     { label: t('common.cancel'), variant: 'text', onPress: onDismiss },
+    { label: t('common.today'), variant: 'outlined', onPress: () => selectDate(getToday()) },
   ];
   return (
-    <Dialog title={title} actions={actions} onDismiss={onDismiss}>
+    <Dialog title={title} isScrollable={false} onDismiss={onDismiss}>
       <View style={styles.calendar}>
         <Calendar
           mode="single"
@@ -39,8 +35,11 @@ export function CalendarDialog({ title, date, onChange, onDismiss }) {
           onChange={(selection) => selectDate(toCalendarDate(selection.date))}
         />
       </View>
+      <ButtonRow buttons={buttons} />
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 410, marginHorizontal: -spacing.page } });
+const styles = StyleSheet.create({
+  calendar: { height: 400, flexShrink: 1, overflow: 'hidden', marginHorizontal: -spacing.page },
+});

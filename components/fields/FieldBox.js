@@ -3,11 +3,17 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+const MIN_HEIGHT = 60;
+
 /** The outlined box of a field: icon, label above `children`, and a trailing `accessory`. */
 export function FieldBox({ icon, label, isFocused, hasError, accessory, children }) {
   return (
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
-      {icon && <Icon name={icon} size={20} />}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} />
+        </View>
+      )}
       <View style={styles.content}>
         <Text variant="caption" aria-hidden>
           {label}
@@ -21,7 +27,7 @@ export function FieldBox({ icon, label, isFocused, hasError, accessory, children
 
 const styles = StyleSheet.create({
   box: {
-    minHeight: 60,
+    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -32,6 +38,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.input,
   },
+  icon: { height: MIN_HEIGHT, alignSelf: 'flex-start', justifyContent: 'center' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   content: { flex: 1, gap: 2, paddingVertical: spacing.sm },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { decodeInputError } from '../../domain/input/formRules';
+import { AlertText } from '../display/AlertText';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
@@ -9,9 +10,7 @@ function AlertLine({ icon, color, message }) {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="secondary" color={color} role="alert" aria-live="polite">
-        {message}
-      </Text>
+      <AlertText variant="secondary" color={color} message={message} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -38,6 +38,7 @@ export function ListScreen({
         // FlashList's default would keep a newly added first item scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.content}
         {...listProps}
       />

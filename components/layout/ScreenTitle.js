@@ -1,7 +1,7 @@
 import { Text } from '../display/Text';
 
 // Titles are already large; scaling them fully would leave no room for the content.
-const MAX_TITLE_SCALE = 1.3;
+export const MAX_TITLE_SCALE = 1.3;
 
 export function ScreenTitle(textProps) {
   return (

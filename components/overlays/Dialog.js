@@ -1,51 +1,64 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, tones } from '../../constants/theme';
 import { Button } from '../controls/Button';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { ScreenTitle } from '../layout/ScreenTitle';
+import { useBottomInset } from '../layout/useBottomInset';
 import { Overlay } from './Overlay';
 
-/** A centred card, open while mounted. `actions` is a list of Button props, stacked below `children`. */
-export function Dialog({ icon, tone = 'accent', title, message, actions, onDismiss, children }) {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+function CardContent({ isScrollable, children }) {
+  if (!isScrollable) return <View style={styles.content}>{children}</View>;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View style={styles.content}>{children}</View>
+    </ScrollView>
+  );
+}
+
+/**
+ * A centred card, open while mounted. `actions` is a list of Button props, stacked below
+ * `children`. Turn `isScrollable` off if `children` hold a list of their own.
+ */
+export function Dialog({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  actions,
+  isScrollable = true,
+  onDismiss,
+  children,
+}) {
+  const visibleAreaStyle = { marginTop: useSafeAreaInsets().top, marginBottom: useBottomInset() };
   const { color, backgroundColor } = tones[tone];
-  const visibleAreaStyle = {
-    marginTop: insets.top,
-    marginBottom: Math.max(insets.bottom, keyboardHeight),
-  };
 
   return (
     <Overlay onDismiss={onDismiss}>
       <View style={[styles.visibleArea, visibleAreaStyle]}>
         <View role="dialog" aria-modal aria-label={title} style={styles.card}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <CardContent isScrollable={isScrollable}>
             {icon && (
               <View style={[styles.iconCircle, { backgroundColor }]}>
                 <Icon name={icon} size={28} color={color} />
               </View>
             )}
-            <Text variant="heading" role="heading" style={styles.text}>
-              {title}
-            </Text>
+            <ScreenTitle style={styles.text}>{title}</ScreenTitle>
             {Boolean(message) && (
               <Text color="textSecondary" style={styles.text}>
                 {message}
               </Text>
             )}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action, index) => (
-                <Button key={index} {...action} />
-              ))}
-            </View>
-          </ScrollView>
+            {actions && (
+              <View style={styles.actions}>
+                {actions.map((action, index) => (
+                  <Button key={index} {...action} />
+                ))}
+              </View>
+            )}
+          </CardContent>
         </View>
       </View>
     </Overlay>
@@ -70,7 +83,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  content: { gap: spacing.md, padding: spacing.page },
+  content: { flexShrink: 1, gap: spacing.md, padding: spacing.page },
   iconCircle: {
     width: 60,
     height: 60,

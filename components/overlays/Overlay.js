@@ -40,7 +40,7 @@ export function Overlay({ onDismiss, children }) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.closeOverlay')}
         style={styles.edgeToEdge}
-        contentContainerStyle={styles.fill}
+        contentContainerStyle={styles.content}
       >
         <Pressable
           accessible={false}
@@ -56,5 +56,7 @@ export function Overlay({ onDismiss, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On iOS, Paper's Modal stretches its inner layer only if `height` is set.
+  content: { height: '100%' },
   edgeToEdge: { marginTop: 0, marginBottom: 0 },
 });

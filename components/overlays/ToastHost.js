@@ -1,23 +1,17 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Button } from '../controls/Button';
+import { AlertText } from '../display/AlertText';
 import { Icon } from '../display/Icon';
-import { Text } from '../display/Text';
+import { useBottomInset } from '../layout/useBottomInset';
 
 // Clears the tab bar and a screen's footer button.
 const BOTTOM_OFFSET = 92;
 
 function ToastCard({ icon, color, messageKey, messageValues, action }) {
   const { t } = useTranslation();
-  const message = t(messageKey, messageValues);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 
   function runAction() {
     Toast.hide();
@@ -27,9 +21,7 @@ function ToastCard({ icon, color, messageKey, messageValues, action }) {
   return (
     <View style={[styles.card, { borderColor: colors[color] }, !action && styles.passive]}>
       <Icon name={icon} color={color} />
-      <Text role="alert" style={styles.message}>
-        {message}
-      </Text>
+      <AlertText message={t(messageKey, messageValues)} style={styles.message} />
       {action && (
         <Button variant="outlined" isCompact label={t(action.labelKey)} onPress={runAction} />
       )}
@@ -45,12 +37,14 @@ const TOAST_RENDERERS = {
 };
 
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and there it covers the footer button.
+  const bottomInset = useBottomInset();
   return (
     <Toast
       config={TOAST_RENDERERS}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={bottomInset + BOTTOM_OFFSET}
     />
   );
 }

@@ -9,6 +9,9 @@ import { stackRoutes } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
 
+// iOS 26 otherwise goes back on a swipe anywhere, which competes with paging through photos.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const NAVIGATION_THEME = {
   ...DarkTheme,
   colors: {
@@ -25,7 +28,7 @@ export function RootStack() {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         {Object.entries(stackRoutes).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

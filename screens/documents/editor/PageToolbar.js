@@ -43,7 +43,7 @@ export function PageToolbar({ pageEditor }) {
     <View style={styles.toolbar}>
       <SplitRow>
         {hasSeveralPages ? (
-          <Text variant="secondary" aria-live="polite">
+          <Text variant="secondary" accessibilityLiveRegion="polite">
             {t('documents.pages.position', { number: selectedIndex + 1, total: pages.length })}
           </Text>
         ) : (

@@ -5,7 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Text } from '../../../components/display/Text';
-import { MAX_TITLE_SCALE, ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { MAX_TITLE_SCALE } from '../../../components/layout/ScreenTitle';
 import { SplitRow } from '../../../components/layout/SplitRow';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 import { ASSISTANT_STEPS } from '../../../domain/incidents/incidentForm';

@@ -69,10 +69,11 @@ describe('a build without a cloud endpoint', () => {
     expect(build.infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
 
-  test('iOS can ask only for the camera, photos and location while in use', () => {
+  test('iOS has purpose texts only for the camera, photos and the APIs that expo-location links', () => {
     expect(listUsageDescriptionKeys(build.infoPlist)).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
