@@ -95,6 +95,20 @@ test('multi-byte text survives the chunk boundaries', async () => {
   expect((await store.getAll('scannedTexts'))[0].ocrText === ocrText).toBe(true);
 });
 
+test('case 8: a restore reads and writes large files one chunk at a time', async () => {
+  const text = await exportText(await createFilledApp(() => Buffer.alloc(2_000_000)));
+  const app = await createTestStore();
+  const readBytes = jest.spyOn(app.files, 'readBytes');
+  const backup = await inspectContent(app, text);
+  const writeFile = jest.spyOn(app.disk, 'writeFile');
+  await importBackup(app, backup, 'replace');
+  const byteCounts = [
+    ...readBytes.mock.calls.map(([, , byteCount]) => byteCount),
+    ...writeFile.mock.calls.map(([, bytes]) => bytes.length),
+  ];
+  expect(Math.max(...byteCounts)).toBe(CHUNK_BYTES);
+});
+
 describe('export', () => {
   test('writes the documented format', async () => {
     const { photos, documents } = COMPLETE_GARAGE;
