@@ -6,6 +6,7 @@ import { memoizeByIdentity } from '../domain/collections';
 import { getTimestamp } from '../domain/dates';
 import { buildFileName } from '../domain/fileNames';
 import { sortPhotos } from '../domain/photos/sortPhotos';
+import { INCIDENT_KINDS } from '../domain/schemas/incident';
 import { storeAttachment } from './attachments.service';
 import { discardDrafts, pickDrafts } from './drafts.service';
 import { createId, useBikeRecords, useRecord, useTransaction } from './records.service';
@@ -25,7 +26,10 @@ export const usePhoto = (photoId) => useRecord('photos', photoId);
 const setCoverPhoto = (transaction, { bikeId, photoId }) =>
   transaction.update('bikes', bikeId, { coverPhotoId: photoId });
 
-/** Stores `drafts` as photos and returns them. The first becomes the cover of a bike without one. */
+/**
+ * Stores `drafts` as photos and returns them. The first becomes the cover of a bike without one,
+ * unless `subject` is a kind of incident.
+ */
 export async function addPhotos(transaction, { bikeId, drafts, subject = null }) {
   const addedAt = getTimestamp();
   const photos = [];
@@ -37,7 +41,7 @@ export async function addPhotos(transaction, { bikeId, drafts, subject = null })
     );
   }
   const bike = await transaction.get('bikes', bikeId);
-  if (photos.length > 0 && !bike.coverPhotoId) {
+  if (photos.length > 0 && !bike.coverPhotoId && !INCIDENT_KINDS.includes(subject)) {
     await setCoverPhoto(transaction, { bikeId, photoId: photos[0].id });
   }
   return photos;

@@ -1,11 +1,16 @@
 const PURCHASE_CATEGORIES = ['invoice', 'receipt'];
 
-/** Returns the bike's invoices and receipts that belong to no service entry. */
-export function listPurchaseDocuments(documents, services) {
+const matchesPurchase = ({ date, amount }, bike) =>
+  (date !== null && date === bike.purchaseDate) ||
+  (amount !== null && amount === bike.purchasePrice);
+
+/** Returns the bike's invoices and receipts. One of a service entry must match the purchase. */
+export function listPurchaseDocuments({ bike, documents, services }) {
   const serviceDocumentIds = new Set(services.map((service) => service.documentId));
   return documents.filter(
     (document) =>
-      PURCHASE_CATEGORIES.includes(document.category) && !serviceDocumentIds.has(document.id),
+      PURCHASE_CATEGORIES.includes(document.category) &&
+      (!serviceDocumentIds.has(document.id) || matchesPurchase(document, bike)),
   );
 }
 
@@ -15,7 +20,7 @@ export function listDossierFacts({ bike, photos, documents, services }) {
   const recordedByKey = {
     frameNumber: Boolean(bike.frameNumber),
     sidePhoto: hasPhotoOf('side'),
-    proofOfPurchase: listPurchaseDocuments(documents, services).length > 0,
+    proofOfPurchase: listPurchaseDocuments({ bike, documents, services }).length > 0,
     frameNumberPhoto: hasPhotoOf('frameNumber'),
     brandAndModel: Boolean(bike.brand && bike.model),
     purchase: bike.purchaseDate !== null && bike.purchasePrice !== null,

@@ -26,6 +26,7 @@ import {
   buildReminderSection,
   buildServiceSection,
 } from './sections/tableSections';
+import { selectTimelineRecords } from './selectTimelineRecords';
 import { selectTransferRecords } from './selectTransferRecords';
 
 // A longer name would wrap in every page's header.
@@ -83,9 +84,9 @@ function listTransferSections({ dossier, options }, title, context) {
   ];
 }
 
-const listTimelineSections = ({ dossier }, title, context) => [
+const listTimelineSections = ({ dossier, options }, title, context) => [
   buildDossierCover(dossier, title, context),
-  buildTimelineSection(dossier, context),
+  buildTimelineSection(selectTimelineRecords(dossier, options), context),
 ];
 
 function listIncidentSections({ dossier, incident, options, attachedDocuments }, title, context) {

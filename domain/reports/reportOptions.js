@@ -2,7 +2,11 @@ import { listPurchaseDocuments } from '../bikes/dossierFacts';
 import { countDaysBetween } from '../dates';
 import { joinParts } from '../text';
 
-const TRANSFER_DEFAULTS = { price: true, seller: false, keyNumber: false, privateNotes: false };
+const DEFAULTS_BY_KIND = {
+  full: {},
+  transfer: { price: true, seller: false, keyNumber: false, privateNotes: false },
+  timeline: { privateDetails: false },
+};
 
 // An undated document ranks behind one from around the purchase, and ahead of much later ones.
 const UNDATED_DISTANCE_DAYS = 30;
@@ -24,7 +28,7 @@ function rankPurchaseDocuments({ bike, documents, services }) {
     date && bike.purchaseDate
       ? Math.abs(countDaysBetween(bike.purchaseDate, date))
       : UNDATED_DISTANCE_DAYS;
-  return listPurchaseDocuments(documents, services).sort(
+  return listPurchaseDocuments({ bike, documents, services }).sort(
     (left, right) =>
       hasPrice(right) - hasPrice(left) ||
       countDaysFromPurchase(left) - countDaysFromPurchase(right) ||
@@ -49,8 +53,7 @@ function listIncidentOptions(dossier, { t, formatters }) {
 /** Lists the `{ key, label, description, isOnByDefault }` switches of one kind of report. */
 export function listReportOptions(kind, dossier, context) {
   if (kind === 'report') return listIncidentOptions(dossier, context);
-  if (kind !== 'transfer') return [];
-  return Object.entries(TRANSFER_DEFAULTS).map(([key, isOn]) =>
+  return Object.entries(DEFAULTS_BY_KIND[kind]).map(([key, isOn]) =>
     describeOption(key, isOn, context.t),
   );
 }

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { allowNull, bikeChildFields, filePath, shortText, timestamp } from './fields';
 
-export const PHOTO_SUBJECTS = ['side', 'frameNumber', 'battery', 'marks', 'lock', 'damage'];
+export const PHOTO_SUBJECTS = [
+  'side',
+  'frameNumber',
+  'battery',
+  'marks',
+  'lock',
+  'damage',
+  'theft',
+];
 
 export const photoSchema = z.object({
   ...bikeChildFields,

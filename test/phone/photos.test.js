@@ -31,6 +31,20 @@ test('a further photo leaves the cover as it is', async () => {
   expect(bike.coverPhotoId).toBe(COVER_PHOTO.id);
 });
 
+test.each([
+  [null, true],
+  ['side', true],
+  ['damage', false],
+  ['theft', false],
+])('a first photo of subject %p becomes the cover: %p', async (subject, isCoverExpected) => {
+  const [photo] = await device.store.runTransaction((transaction) =>
+    addPhotos(transaction, { bikeId: 'gravel', drafts: [createDraft()], subject }),
+  );
+
+  const [, bike] = await device.store.getAll('bikes');
+  expect(bike.coverPhotoId).toBe(isCoverExpected ? photo.id : null);
+});
+
 test('when the disk fills during the second photo, no record is made', async () => {
   const drafts = [createDraft(), createDraft()];
   const garageBefore = await readGarage(device);

@@ -35,7 +35,7 @@ function SelectablePhoto({ photo, label, isSelected, ...touchableProps }) {
 export function PhotoSelectionField({ form, kind, bike }) {
   const { t } = useTranslation();
   const photos = usePhotos(bike.id);
-  const addPhotos = useAddPhotos({ bikeId: bike.id, subject: kind === 'damage' ? 'damage' : null });
+  const addPhotos = useAddPhotos({ bikeId: bike.id, subject: kind });
   const { value: photoIds, onChange } = useController({
     control: form.control,
     name: 'photoIds',

@@ -35,6 +35,10 @@ export const exportScenes = {
     await previewScenes['export-transfer'](app);
     await app.tapRow(app.t('exports.options.title'));
   },
+  async 'export-timeline-options'(app) {
+    await previewScenes['export-timeline'](app);
+    await app.tapRow(app.t('exports.options.title'));
+  },
   async 'export-report-options'(app) {
     await previewScenes['export-report'](app);
     await app.tapRow(app.t('exports.options.title'));

@@ -84,6 +84,18 @@ describe('Transfer Dossier', () => {
     expect(renderHtml('transfer', garage)).not.toContain(title);
   });
 
+  test("an incident's photos are left out, unless they are the cover or show the bike", () => {
+    const garage = buildGarage({
+      bike: { coverPhotoId: 'photos-0' },
+      photos: [{}, { subject: 'side' }, {}, { subject: 'theft' }],
+      incidents: [{ photoIds: ['photos-0', 'photos-1', 'photos-2'] }],
+    });
+
+    const { photos } = selectTransferRecords(toDossier(garage), {});
+
+    expect(photos.map((photo) => photo.id)).toEqual(['photos-0', 'photos-1']);
+  });
+
   test('a lock photo is left out even as the cover', () => {
     const garage = buildGarage({
       bike: { coverPhotoId: 'photos-0' },
@@ -91,6 +103,72 @@ describe('Transfer Dossier', () => {
     });
 
     expect(listPictures(buildTestReport('transfer', garage))).toEqual([]);
+  });
+});
+
+describe.each(['transfer', 'timeline'])('kind %s, which a buyer reads,', (kind) => {
+  test.each(['Radhaus Müller', 'REI'])('drops a title that quotes its vendor %s', (vendor) => {
+    const garage = buildGarage({ documents: [{ vendor, title: `Invoice from ${vendor}` }] });
+
+    expect(renderHtml(kind, garage)).not.toContain(vendor);
+  });
+
+  test('keeps a title that has a short vendor only inside a word', () => {
+    const garage = buildGarage({ documents: [{ vendor: 'REI', title: 'Winterreifen' }] });
+
+    expect(renderHtml(kind, garage)).toContain('Winterreifen');
+  });
+
+  test.each([
+    ['leasing', 'provider'],
+    ['leasing', 'employer'],
+    ['membership', 'organisation'],
+    ['contact', 'customerNumber'],
+  ])('never quotes the %s field %s, even with the seller shown', (noteKind, field) => {
+    const value = 'PRIVATE-value';
+    const garage = buildGarage({
+      bike: { seller: value },
+      notes: [{ kind: noteKind, fields: { [field]: value } }],
+      documents: [{ title: `Invoice from ${value}`, vendor: `${value} GmbH` }],
+      services: [{ workshop: `${value} Service` }],
+      photos: [{ caption: `Sticker of ${value}` }],
+      reminders: [{ title: `Contract ends: ${value}`, state: 'done' }],
+    });
+
+    expect(listMarkers(renderHtml(kind, garage, { options: { seller: true } }))).toEqual([]);
+  });
+
+  test("drops a title that quotes an insurance document's vendor", () => {
+    const documents = [{ category: 'insurance', vendor: 'Nordrad' }, { title: 'Nordrad premium' }];
+
+    expect(renderHtml(kind, buildGarage({ documents }))).not.toContain('Nordrad');
+  });
+
+  test('names a workshop that also sold the bike', () => {
+    const garage = buildGarage({
+      bike: { seller: 'Radhaus' },
+      services: [{ workshop: 'Radhaus' }],
+    });
+
+    expect(renderHtml(kind, garage)).toContain('Radhaus');
+  });
+});
+
+describe('Timeline PDF', () => {
+  test('shows no private value by default', () => {
+    expect(listMarkers(renderHtml('timeline', MARKED_GARAGE))).toEqual([]);
+  });
+
+  test('option privateDetails adds contracts, sellers and places', () => {
+    const html = renderHtml('timeline', MARKED_GARAGE, { options: { privateDetails: true } });
+
+    expect(listMarkers(html)).toEqual([
+      'insuranceDocument',
+      'leasingDocument',
+      'place',
+      'seller',
+      'vendor',
+    ]);
   });
 });
 
@@ -166,7 +244,13 @@ test.each(['full', 'transfer', 'timeline', 'report'])('kind %s escapes every tex
     /PRIVATE-|Commuter|GZ6|Purchase/g,
     '<marquee>',
   );
-  const options = { seller: true, keyNumber: true, privateNotes: true, policy: true };
+  const options = {
+    seller: true,
+    keyNumber: true,
+    privateNotes: true,
+    privateDetails: true,
+    policy: true,
+  };
 
   expect(renderHtml(kind, JSON.parse(json), { options })).not.toContain('<marquee');
 });
