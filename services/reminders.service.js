@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from '../context/StoreContext';
+import { getToday } from '../domain/dates';
 import { countOverdue, listDueStatuses } from '../domain/reminders/dueStatus';
-import { matchesService } from '../domain/reminders/matchesService';
+import { listMatchingReminders } from '../domain/reminders/listMatchingReminders';
 import { applyReminderValues, NEW_REMINDER } from '../domain/reminders/reminderForm';
 import { completeReminder, reopenReminder } from '../storage/reminderCompletion';
 import { useToday } from './clock.service';
@@ -39,12 +40,7 @@ export const useOverdueCount = () => countOverdue(useDueStatuses() ?? []);
 export function useFindMatchingReminders() {
   const store = useStore();
   return async (service) =>
-    (await store.getAll('reminders')).filter(
-      (reminder) =>
-        reminder.bikeId === service.bikeId &&
-        reminder.state === 'open' &&
-        matchesService(reminder, service),
-    );
+    listMatchingReminders(await store.getAll('reminders'), service, getToday());
 }
 
 async function saveReminder(transaction, { reminderId, values }) {
@@ -76,8 +72,8 @@ export const useReopenReminders = () => useTransaction(reopenReminders);
 async function completeReminders(transaction, { reminderIds, service }) {
   const completions = [];
   for (const reminderId of reminderIds) {
-    const completion = { reminderId, nextReminderId: createId(), service };
-    if (await completeReminder(transaction, completion)) completions.push(completion);
+    const completion = await completeReminder(transaction, { reminderId, service });
+    if (completion) completions.push(completion);
   }
   return completions;
 }

@@ -19,36 +19,38 @@ function storeImportedReading(transaction, importedReading, { bikeId, date: succ
   return transaction.put('readings', { ...importedReading, id: `${bikeId}-${date}`, bikeId, date });
 }
 
-/** Runs `applyChange`, then sets the bike's `odometerKm` to its latest reading. */
+/** Returns the result of `applyChange`, after setting the bike's `odometerKm` to its latest reading. */
 async function changeReadings(transaction, bikeId, applyChange) {
   const bike = await transaction.get('bikes', bikeId);
   const importedReading = inferImportedReading(bike, await loadReadings(transaction, bikeId));
-  await applyChange();
+  const result = await applyChange();
 
   const latestReading = findLatestReading(await loadReadings(transaction, bikeId));
   if (importedReading) {
-    if (!canReplaceImportedReading(latestReading, importedReading)) return;
+    if (!canReplaceImportedReading(latestReading, importedReading)) return result;
     await storeImportedReading(transaction, importedReading, latestReading);
   }
   const odometerKm = latestReading?.odometerKm ?? null;
   if (odometerKm !== bike.odometerKm) await transaction.update('bikes', bikeId, { odometerKm });
+  return result;
 }
 
 // A bike has one standalone reading per day, so entering it again corrects a mistyped value.
-const removeSameDayReadings = (transaction, { bikeId, date }) =>
-  transaction.removeWhere(
-    'readings',
-    (reading) => reading.bikeId === bikeId && reading.date === date,
-  );
+// A new reading takes over the replaced one's id, or merging a backup would restore that value.
+async function putReading(transaction, reading) {
+  const readings = await transaction.getByBike('readings', reading.bikeId);
+  const replacedReadings = readings.filter(({ date }) => date === reading.date);
+  const { id } =
+    readings.find((stored) => stored.id === reading.id) ?? replacedReadings[0] ?? reading;
+  for (const replaced of replacedReadings) await transaction.remove('readings', replaced.id);
+  return transaction.put('readings', { ...reading, id });
+}
 
 /** Stores a record of `type` 'services' or 'readings', and updates its bike's `odometerKm`. */
-export async function putWithOdometer(transaction, type, record) {
-  await changeReadings(transaction, record.bikeId, async () => {
-    if (type === 'readings') await removeSameDayReadings(transaction, record);
-    await transaction.put(type, record);
-  });
-  return transaction.get(type, record.id);
-}
+export const putWithOdometer = (transaction, type, record) =>
+  changeReadings(transaction, record.bikeId, () =>
+    type === 'readings' ? putReading(transaction, record) : transaction.put(type, record),
+  );
 
 /** Removes a record of `type` 'services' or 'readings', and updates its bike's `odometerKm`. */
 export const removeWithOdometer = (transaction, type, { id, bikeId }) =>

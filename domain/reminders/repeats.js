@@ -2,11 +2,21 @@ import dayjs from 'dayjs';
 import { MAX_DISTANCE_KM } from '../../constants/limits';
 import { addMonths, toCalendarDate } from '../dates';
 
+const REPEAT_ID = /^(.+):repeat-(\d{1,9})$/;
+// Leaves room for the suffix within the schema's limit for an id.
+const MAX_FIRST_ID_LENGTH = 180;
+
 export const isRepeating = (reminder) => Boolean(reminder.repeatMonths || reminder.repeatKm);
 
 export const getRepeatDay = (reminder) => reminder.repeatDay ?? dayjs(reminder.dueDate).date();
 
 export const getCalendarUid = (reminder) => reminder.calendarUid ?? reminder.id;
+
+// Derived, so that two devices that complete one reminder create the same repeat for Merge.
+function getNextId(id) {
+  const [, firstId, repeatCount] = REPEAT_ID.exec(id) ?? [id, id, 0];
+  return `${firstId.slice(0, MAX_FIRST_ID_LENGTH)}:repeat-${Number(repeatCount) + 1}`;
+}
 
 function getNextDateFields(reminder, completionDate) {
   const { dueDate, repeatMonths, repeatsFromCompletion } = reminder;
@@ -33,10 +43,10 @@ function getNextDueKm({ dueKm, repeatKm, repeatsFromCompletion }, completionKm) 
  * Returns the reminder that follows an open, repeating one. A due date or distance without a
  * repeat of its own is dropped, since it would make the new reminder overdue at once.
  */
-export const buildNextReminder = (reminder, { id, completionDate, completionKm }) => ({
+export const buildNextReminder = (reminder, { completionDate, completionKm }) => ({
   ...reminder,
   ...getNextDateFields(reminder, completionDate),
-  id,
+  id: getNextId(reminder.id),
   dueKm: getNextDueKm(reminder, completionKm),
   calendarUid: getCalendarUid(reminder),
   notificationId: null,

@@ -48,7 +48,7 @@ test('case 11: the UID survives an edit', () => {
 
 test('a repeat has the UID of the first reminder, so a calendar does not get two series', () => {
   const reminder = buildReminder({ dueDate: '2027-03-15', repeatMonths: 6 });
-  const nextReminder = buildNextReminder(reminder, { id: 'next' });
+  const nextReminder = buildNextReminder(reminder, {});
 
   expect(parseEvent(buildText(nextReminder)).uid).toBe('pads@headbadge');
 });
