@@ -125,7 +125,7 @@ test('deleting a document names the service entry that links it', async ({ app }
   await app.tapRow('New chain');
   await app.tapButton('Delete document');
 
-  await expect(app.getByRole('dialog')).toContainText('stays without the link: Chain (');
+  await expect(app.getByRole('dialog')).toContainText('loses its link: Chain (');
 });
 
 test('a document and its service entry lead to each other without stacking editors', async ({
