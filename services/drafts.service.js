@@ -11,8 +11,9 @@ import { resolveAttachmentUri } from './attachments.service';
 import { showErrorToast } from './toast.service';
 
 const PHOTO_OPTIONS = { maxWidth: 2400, maxHeight: 2400, format: 'jpeg', quality: 0.85 };
-// Only the short side is limited, so that a long receipt keeps its width.
-const PAPER_OPTIONS = { maxShortSide: 2400, quality: 0.9 };
+// The long side has no limit of its own, so that a long receipt keeps its width. Android crashes
+// when it draws a bitmap of more than about 26 megapixels.
+const PAPER_OPTIONS = { maxShortSide: 2400, maxPixelCount: 24_000_000, quality: 0.9 };
 const MIN_FREE_BYTES = 30 * BYTES_PER_MEGABYTE;
 
 const PICK_TARGET_KEY = 'pickTarget';

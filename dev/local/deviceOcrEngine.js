@@ -2,6 +2,8 @@ import { requireOptionalNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
 import { Unavailable } from '../../context/interfaces/OcrEngine';
 import { getToday } from '../../domain/dates';
+import { isMonthFirstLocale } from '../../domain/input/parseDate';
+import { resolveLocale } from '../../domain/locale';
 import { extractSuggestions } from '../../domain/receipt/extractSuggestions';
 import { runAbortable } from '../../domain/runAbortable';
 
@@ -34,7 +36,7 @@ export function createDeviceOcrEngine() {
     onProgress?.(1);
     return extractSuggestions([listLineBoxes(blocks)], {
       today: getToday(),
-      prefersMonthFirst: getLocales()[0].regionCode === 'US',
+      prefersMonthFirst: isMonthFirstLocale(resolveLocale('system', getLocales()).deviceLocale),
     });
   }
   return { recognize };

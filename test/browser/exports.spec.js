@@ -62,6 +62,17 @@ test('after the Transfer Dossier, the editor marks the bike sold', async ({ app 
   await expect(app.getText('Sold')).toBeVisible();
 });
 
+test('leaving the editor after "Mark as sold" asks before the sale is dropped', async ({ app }) => {
+  await openBareBike(app);
+  await openExport(app, 'transfer');
+  await capturePrintJob(app);
+  await app.tapButton('Mark as sold');
+  await app.getField('Sale price').waitFor();
+  await app.tapButton('Back');
+
+  await expect(app.getByRole('dialog', 'Discard changes?')).toBeVisible();
+});
+
 test('case 9: all 12 photos are in a PDF that is printed offline', async ({ app }) => {
   await openGarage(app, buildGarage({ photos: buildList(12, () => ({})) }));
 

@@ -1,10 +1,11 @@
 import { requireOptionalNativeModule } from 'expo';
+import { getLocales } from 'expo-localization';
 import { isSupported, recognizeText } from 'expo-mlkit-ocr';
 import { Unavailable } from '../../context/interfaces/OcrEngine';
 import { createDeviceOcrEngine } from '../../dev/local/deviceOcrEngine';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'DE' }] }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-mlkit-ocr', () => ({ isSupported: jest.fn(), recognizeText: jest.fn() }));
 
 const IMAGE_URI = 'file:///receipt.jpg';
@@ -22,6 +23,7 @@ const LINES = [
 const { recognize } = createDeviceOcrEngine();
 
 beforeEach(() => {
+  getLocales.mockReturnValue([{ languageTag: 'de-DE', regionCode: 'DE' }]);
   requireOptionalNativeModule.mockReturnValue({});
   isSupported.mockReturnValue(true);
 });
@@ -46,6 +48,22 @@ test.each([
   recognizeText.mockResolvedValue({ blocks });
   expect(await recognize(IMAGE_URI)).toEqual([]);
 });
+
+test.each([
+  ['en-US', 'US', '2025-03-04'],
+  ['en-PH', 'PH', '2025-03-04'],
+  ['en-GB', 'US', '2025-04-03'],
+])(
+  'locale %s in region %s reads 03/04/2025 as %s',
+  async (languageTag, regionCode, expectedDate) => {
+    getLocales.mockReturnValue([{ languageTag, regionCode }]);
+    recognizeText.mockResolvedValue({
+      blocks: [{ lines: [buildLine('Date 03/04/2025', 40, 40)] }],
+    });
+    const suggestions = await recognize(IMAGE_URI);
+    expect(suggestions.find(({ field }) => field === 'date').value).toBe(expectedDate);
+  },
+);
 
 test('is unavailable where the native module is missing', async () => {
   requireOptionalNativeModule.mockReturnValue(null);

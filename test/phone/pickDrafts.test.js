@@ -65,6 +65,11 @@ test('a long receipt keeps its width', async () => {
   expect(await readPicture(await pickPicture('paper', size))).toEqual(size);
 });
 
+test('a very long receipt is reduced to 24 megapixels', async () => {
+  const draft = await pickPicture('paper', { width: 2400, height: 14_400 });
+  expect(await readPicture(draft)).toEqual({ width: 2000, height: 12_000 });
+});
+
 test('a photo is dated from its EXIF data', async () => {
   const exif = { DateTimeOriginal: '2024:03:14 10:22:01', OffsetTimeOriginal: '+01:00' };
   expect((await pickPicture('photo', { exif })).takenAt).toBe('2024-03-14T09:22:01.000Z');

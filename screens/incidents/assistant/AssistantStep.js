@@ -13,6 +13,7 @@ import {
 import { FactsChecklist } from '../FactsChecklist';
 import { FIELDS_BY_STEP } from '../fields/fieldsByStep';
 import { AssistantLayout } from './AssistantLayout';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 /** Calls `onChange` with the form's parsed values whenever they differ from `draftValues`. */
 function useDraftUpdates(form, draftValues, onChange) {
@@ -47,6 +48,9 @@ export function AssistantStep({
   useDraftUpdates(form, values, onChangeValues);
 
   const previousStep = ASSISTANT_STEPS[ASSISTANT_STEPS.indexOf(step) - 1];
+  const openPreviousStep = () => onOpenStep(previousStep);
+  useAndroidBackButton({ isEnabled: previousStep !== undefined, onPress: openPreviousStep });
+
   const isChecklist = step === 'checklist';
   const Fields = FIELDS_BY_STEP[step];
   const footer = (
@@ -57,7 +61,7 @@ export function AssistantStep({
           aria-label={t('incidents.assistant.previous')}
           variant="outlined"
           style={styles.previousButton}
-          onPress={() => onOpenStep(previousStep)}
+          onPress={openPreviousStep}
         />
       )}
       <Button
