@@ -12,7 +12,7 @@ import { importBackup } from '../storage/backup/importBackup';
 import { inspectBackup } from '../storage/backup/inspectBackup';
 import { planImport } from '../storage/backup/planImport';
 import { FILE_URI_QUERY_KEY } from './attachments.service';
-import { useRequestNotificationPermission } from './notifications.service';
+import { useDiscardIncidentDraft } from './incidentDrafts.service';
 import { usePreference, useSavePreference, useSaveSettings } from './settings.service';
 import { showSuccessToast } from './toast.service';
 
@@ -21,10 +21,7 @@ const NUDGE_BASELINE_KEY = 'backupNudgeBaseline';
 const NUDGE_COMMIT_COUNT = 20;
 const commitCountSchema = z.int();
 
-const needsNotification = ({ state, notify, dueDate }) =>
-  state === 'open' && notify && dueDate !== null;
-
-/** Returns undefined while it loads, and null if no backup was ever exported. */
+/** Returns undefined while it loads, and null if no backup was ever saved. */
 export const useLastBackupTime = () => usePreference(LAST_BACKUP_KEY, timestamp);
 
 /** Returns a function that hides the nudge until enough further changes are saved. */
@@ -66,8 +63,11 @@ function useCancellableStep() {
   return { step, runStep };
 }
 
-/** `confirmSharing({ byteCount, missingFileCount })` resolves to false to discard the backup. */
-export function useExportBackup({ confirmSharing }) {
+/**
+ * `confirmSharing({ byteCount, missingFileCount })` resolves to false to discard the backup.
+ * `confirmSaved()` asks the user, because a cancelled share sheet resolves like a completed one.
+ */
+export function useExportBackup({ confirmSharing, confirmSaved }) {
   const { files, sharing } = usePlatform();
   const store = useStore();
   const settings = useSettings();
@@ -85,6 +85,7 @@ export function useExportBackup({ confirmSharing }) {
     const { uri, missingFileCount } = result;
     if (await confirmSharing({ byteCount: await files.getSize(uri), missingFileCount })) {
       await sharing.shareFile({ uri, fileName, mimeType: 'application/json' });
+      if (!(await confirmSaved())) return;
       saveLastBackupTime.mutate(new Date().toISOString());
       resetNudge();
     } else {
@@ -103,7 +104,8 @@ export function useImportBackup({ confirmSize, requestMode }) {
   const { files, pickers } = usePlatform();
   const store = useStore();
   const queryClient = useQueryClient();
-  const requestNotificationPermission = useRequestNotificationPermission();
+  const discardDraft = useDiscardIncidentDraft();
+  const { cloudOcrEnabled } = useSettings();
   const saveSettings = useSaveSettings();
   const resetNudge = useResetBackupNudge();
   const { step, runStep } = useCancellableStep();
@@ -116,14 +118,15 @@ export function useImportBackup({ confirmSize, requestMode }) {
   async function applyBackup(backup, mode, progressOptions) {
     // The import can bring back a deleted file, whose cached uri and thumbnail are gone.
     queryClient.removeQueries({ queryKey: FILE_URI_QUERY_KEY, type: 'inactive' });
+    const previousBikes = await store.getAll('bikes');
     await importBackup({ store, files }, backup, mode, progressOptions);
     if (mode === 'replace') {
-      saveSettings.mutate(backup.settings);
+      // Consent to cloud scans is given on this device, never by a file.
+      saveSettings.mutate({ ...backup.settings, cloudOcrEnabled });
+      for (const bike of previousBikes) discardDraft.mutate(bike.id);
       resetNudge();
     }
     showSuccessToast('backup.import.done');
-    // On a new phone, the restored reminders would otherwise stay silent.
-    if (backup.records.reminders.some(needsNotification)) requestNotificationPermission.mutate();
   }
 
   async function importFile(uri) {

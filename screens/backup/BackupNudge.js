@@ -10,14 +10,14 @@ import {
   useResetBackupNudge,
 } from '../../services/backup.service';
 import { BackupProgress } from './BackupProgress';
-import { useBackupWarnings } from './useBackupWarnings';
+import { useBackupConfirmations } from './useBackupConfirmations';
 
 /** Suggests a backup once much has changed since the last one. Renders nothing until then. */
 export function BackupNudge() {
   const { t } = useTranslation();
   const isDue = useIsBackupNudgeDue();
   const resetNudge = useResetBackupNudge();
-  const exportBackup = useExportBackup(useBackupWarnings());
+  const exportBackup = useExportBackup(useBackupConfirmations());
   if (!isDue) return null;
 
   return (

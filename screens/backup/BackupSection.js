@@ -7,13 +7,13 @@ import { useFormatters } from '../../context/SettingsContext';
 import { useExportBackup, useLastBackupTime } from '../../services/backup.service';
 import { BackupProgress } from './BackupProgress';
 import { ImportRow } from './ImportRow';
-import { useBackupWarnings } from './useBackupWarnings';
+import { useBackupConfirmations } from './useBackupConfirmations';
 
 function ExportRow() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const lastBackupTime = useLastBackupTime();
-  const exportBackup = useExportBackup(useBackupWarnings());
+  const exportBackup = useExportBackup(useBackupConfirmations());
   return (
     <>
       <MenuRow

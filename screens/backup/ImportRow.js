@@ -7,7 +7,7 @@ import { useImportBackup } from '../../services/backup.service';
 import { getErrorMessage } from '../../services/toast.service';
 import { BackupProgress } from './BackupProgress';
 import { ImportSummarySheet } from './ImportSummarySheet';
-import { useBackupWarnings } from './useBackupWarnings';
+import { useBackupConfirmations } from './useBackupConfirmations';
 
 function ImportErrorDialog({ error, onDismiss }) {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function ImportRow() {
   const { t } = useTranslation();
   const [modeRequest, setModeRequest] = useState(null);
   const importBackup = useImportBackup({
-    confirmSize: useBackupWarnings().confirmImportSize,
+    confirmSize: useBackupConfirmations().confirmImportSize,
     requestMode: (preview) => new Promise((resolve) => setModeRequest({ preview, resolve })),
   });
 

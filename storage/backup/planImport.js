@@ -4,23 +4,25 @@ import { BACKUP_TYPES, mapBackupTypes } from './backupSchema';
 // The store writes each table twice.
 const RECORD_COPY_COUNT = 2;
 
-// False if either stamp is missing, because Date.parse(null) is NaN.
+// Both are false if either stamp is missing, because Date.parse(null) is NaN.
 const isNewer = (record, localRecord) =>
   Date.parse(record.updatedAt) > Date.parse(localRecord.updatedAt);
+const isSameVersion = (record, localRecord) =>
+  Date.parse(record.updatedAt) === Date.parse(localRecord.updatedAt);
 
 function compareRecords(type, records, localRecords) {
   const localOnlyByKey = indexByKey(type, localRecords);
   const added = [];
   const newer = [];
-  let olderCount = 0;
+  let revertedCount = 0;
   for (const [key, record] of indexByKey(type, records)) {
     const localRecord = localOnlyByKey.get(key);
     localOnlyByKey.delete(key);
     if (!localRecord) added.push(record);
     else if (isNewer(record, localRecord)) newer.push(record);
-    else if (isNewer(localRecord, record)) olderCount += 1;
+    else if (!isSameVersion(record, localRecord)) revertedCount += 1;
   }
-  return { added, newer, olderCount, localOnlyCount: localOnlyByKey.size };
+  return { added, newer, revertedCount, localOnlyCount: localOnlyByKey.size };
 }
 
 const sumBy = (items, getNumber) => items.reduce((total, item) => total + getNumber(item), 0);
@@ -56,7 +58,7 @@ export async function planImport(source, backup) {
     replace: {
       ...planWrites(backup, backup.records),
       removedCount: countRecords(({ localOnlyCount }) => localOnlyCount),
-      revertedCount: countRecords(({ olderCount }) => olderCount),
+      revertedCount: countRecords(({ revertedCount }) => revertedCount),
     },
   };
 }

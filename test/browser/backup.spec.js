@@ -10,9 +10,10 @@ import {
 import { expect, test } from './support/fixtures';
 import { stubNotificationApi } from './support/reminderSteps';
 
-async function exportBackup(app) {
+async function exportBackup(app, savedAnswer = 'Yes, saved') {
   await app.openTab('Settings');
   const { content } = await app.captureSharedFile(() => app.tapRow('Export backup'));
+  await app.tapButton(savedAnswer);
   return JSON.parse(content);
 }
 
@@ -107,13 +108,41 @@ test('a bike that was just deleted comes back with its photo', async ({ app, pag
   await expectLoadedCover(page);
 });
 
-test('restored reminders get their notifications on a new device', async ({ app, page }) => {
+test('restored reminders get their notifications', async ({ app, page }) => {
   await stubNotificationApi(page, 'granted');
+  await page.addInitScript(() => localStorage.setItem('notificationPermission', 'granted'));
   await app.open();
   await importBackup(app, FIXTURE_BACKUP, 'replace');
   await expect
     .poll(() => page.evaluate(() => JSON.parse(localStorage.getItem('headbadge/notifications'))))
     .toMatchObject([{ title: 'Brake pads' }]);
+});
+
+test('import does not ask for the notification permission', async ({ app, page }) => {
+  await stubNotificationApi(page, 'granted');
+  await app.open();
+  await importBackup(app, FIXTURE_BACKUP, 'replace');
+  await app.waitUntilSettled();
+  expect(await page.evaluate(() => Notification.permission)).toBe('default');
+});
+
+test('Replace all does not switch cloud scan on', async ({ app }) => {
+  const settings = { ...FIXTURE_BACKUP.settings, cloudOcrEnabled: true };
+  await app.open();
+  await importBackup(app, { ...FIXTURE_BACKUP, settings }, 'replace');
+  expect((await exportBackup(app)).settings).toEqual({ ...settings, cloudOcrEnabled: false });
+});
+
+test('Replace all discards unfinished incident reports', async ({ app, page }) => {
+  const draftKey = 'headbadge/incidentDraft:commuter';
+  await app.open();
+  await importBackup(app, FIXTURE_BACKUP, 'replace');
+  await app.restart();
+  await page.evaluate((key) => localStorage.setItem(key, '{"ownerPhone":"030 1"}'), draftKey);
+
+  await importBackup(app, FIXTURE_BACKUP, 'replace');
+
+  await expect.poll(() => page.evaluate((key) => localStorage.getItem(key), draftKey)).toBe('null');
 });
 
 test('the summary says what each mode would do', async ({ app }) => {
@@ -158,6 +187,13 @@ test('Settings remembers when the last backup was made', async ({ app }) => {
   await expect(app.getText(/^Last backup: \d/)).toBeVisible();
 });
 
+test('an export that was not saved does not count as a backup', async ({ app }) => {
+  await app.open();
+  await exportBackup(app, 'No');
+  await app.waitUntilSettled();
+  await expect(app.getText('No backup yet')).toBeVisible();
+});
+
 test.describe('the nudge after twenty saves', () => {
   test.beforeEach(async ({ app }) => {
     await app.open();
@@ -173,6 +209,7 @@ test.describe('the nudge after twenty saves', () => {
 
   test('goes away once it has exported a backup', async ({ app }) => {
     const { fileName } = await app.captureSharedFile(() => app.tapRow('Back up now'));
+    await app.tapButton('Yes, saved');
     expect(fileName).toMatch(/^Headbadge Backup - \d{4}-\d\d-\d\d\.json$/);
     await expect(app.getText('Back up now')).toBeHidden();
   });

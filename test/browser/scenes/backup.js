@@ -20,6 +20,7 @@ export const backupScenes = {
     await app.open();
     await app.openTab('Settings');
     await app.captureSharedFile(() => app.tapRow(app.t('backup.export.label')));
+    await waitForDialog(app, 'backup.export.savedTitle');
   },
   async 'backup-progress'(app) {
     await app.open();

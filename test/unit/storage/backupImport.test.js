@@ -198,6 +198,11 @@ test('the plan counts what each mode would do', async () => {
   });
 });
 
+test('replacing a record with an unstamped one counts as a possible loss', async () => {
+  const backup = await inspectContent(app, editBackup({ 'services.0.updatedAt': undefined }));
+  expect((await planImport(app.store, backup)).replace.revertedCount).toBe(1);
+});
+
 test('too little free space is said before anything is written', async () => {
   const backup = await inspectContent(app, backupText);
   Object.assign(app.disk, { freeBytes: 1000, onOperation: jest.fn() });

@@ -4,8 +4,8 @@ import { BYTES_PER_MEGABYTE } from '../../constants/limits';
 
 const LARGE_BACKUP_BYTES = 500 * BYTES_PER_MEGABYTE;
 
-/** Each function resolves to true if there is nothing to warn about, or the user continues. */
-export function useBackupWarnings() {
+/** Each function resolves to true if there is nothing to ask, or the user agrees. */
+export function useBackupConfirmations() {
   const { t } = useTranslation();
   const { requestConfirmation } = useDialog();
 
@@ -33,6 +33,14 @@ export function useBackupWarnings() {
 
   return {
     confirmImportSize: (byteCount) => confirmSize('backup.import.largeMessage', byteCount),
+    confirmSaved: () =>
+      requestConfirmation({
+        icon: 'archive-outline',
+        title: t('backup.export.savedTitle'),
+        message: t('backup.export.savedMessage'),
+        confirmLabel: t('backup.export.saved'),
+        cancelLabel: t('backup.export.notSaved'),
+      }),
     confirmSharing: async ({ byteCount, missingFileCount }) =>
       (await confirmMissingFiles(missingFileCount)) &&
       confirmSize('backup.export.largeMessage', byteCount),
