@@ -5,7 +5,7 @@ import { readAsDigits, readSerialNumber, replaceLookalikes } from './readSerialN
 
 const LABEL_HINT_PATTERN =
   /hmen|rah|rame|fra[mn]|gestell|chassis|\bser|rial|\b(s\/?[il]?n|rh|vin|fin)\b/i;
-const WORD_PATTERN = /[A-Za-zÄÖÜäöü]+[ .:;#=/)°-]{0,5}/g;
+const WORD_PATTERN = /[A-Za-zÄÖÜäöü]+[ .:;#=/)°®¢-]{0,5}/g;
 const MAX_LABEL_LENGTH = 40;
 
 // Each rule matches the end of a normalised label.
@@ -13,12 +13,12 @@ const LABEL_RULES = [
   [
     'frame',
     matchAny(
-      /(rahmen|gestell|\brahm|\brh) ?(serien ?)?(nummer|nr|no|id|code)$|\b(vin|fin)$/,
+      /(rahmen|gestell|\brahm|\brh) ?(serien ?)?(nummer|n[a-z]?|id|code)$|\b(vin|fin)$/,
       /\b(frame|chassis) (number|num|no|nr|id|sn|s n)$|\b(frame|bike|bicycle) serial( number| no)?$/,
     ),
   ],
   ['bareFrame', /\b(rahmen|frame)$/],
-  ['serial', /\b(serien ?(nummer|nr)|ser (nr|no)|serial( number| no)?|sn|s [il]?n)$/],
+  ['serial', /\b(serien ?(nummer|n[a-z]?)|ser (nr|no)|serial( number| no)?|sn|s [il]?n)$/],
 ];
 const BICYCLE_PATTERN =
   /bike|bicycle|cycle|rad\b|fahrrad|pedelec|velo|\bmtb\b|rahmen|frame|gravel|trekking|hardtail/;

@@ -8,6 +8,7 @@ const VAT_ID_PATTERN = /^(DE\d{9}|ATU\d{8}|GB\d{9})$/;
 const DATE_PATTERN = /^(\d\d?[/-]\d\d?[/-]\d{2,4}|\d{4}-\d\d-\d\d)$/;
 // A group of a number: no word, and not the start of a price or a date.
 const GROUP_PATTERN = /^[A-Za-z0-9][A-Za-z0-9/-]*(?=$|[,;.)\]|]+$)/;
+const MISREAD_S_PATTERN = /([A-Z0-9])[$§]/g;
 const MAX_LETTER_GROUP_LENGTH = 4;
 const UNIT_PATTERN = /^(EUR|CHF|GBP|USD|STK?|PCS?|RH|CM|SIZE|GR|KEY|AKKU|ROT|RED|BLAU|BLUE)$/;
 
@@ -23,7 +24,7 @@ function isNumberGroup(group) {
 /** Returns the serial number at the start of `text`, which may be printed in groups, or null. */
 export function readSerialNumber(text) {
   const groups = [];
-  for (const word of text.trim().split(' ', MAX_LENGTH)) {
+  for (const word of text.trim().replace(MISREAD_S_PATTERN, '$1S').split(' ', MAX_LENGTH)) {
     const group = word.match(GROUP_PATTERN)?.[0];
     if (!group || !isNumberGroup(group)) break;
     // A quantity or a size may follow a number that is complete in itself.

@@ -46,6 +46,7 @@ const WEIGHTS = {
   headsAddress: 1,
   headsContacts: 0.7,
   isCustomer: -7,
+  isPricedItem: -4,
 };
 
 // The seller is named in the letterhead or the footer, so the middle of a long text is skipped.
@@ -62,6 +63,8 @@ const DOMAIN_PATTERN =
   /(?:www\. ?|@|\/\/)([a-z0-9-]{3,40})|\b([a-z0-9-]{3,40})\.(?:com|de|at|ch|co|net|org|eu)\b/g;
 
 const isAddress = (text) => STREET_PATTERN.test(text) || POSTCODE_PATTERN.test(text);
+
+const hasPrice = (row) => /\d[.,]\d\d(?![.\d])/.test(row.text.replace(/\d\d\.\d\d\.\d\d/g, ''));
 
 const isSameCell = (left, right) => left.row === right.row && left.start === right.start;
 
@@ -85,7 +88,7 @@ function describeWording({ name, key, cell }) {
       cell.text.endsWith(':') ||
       (!hasLegalForm && BOILERPLATE_PATTERN.test(foldedName)),
     isThirdParty: THIRD_PARTY_PATTERN.test(foldedName),
-    hasFigures: /\d{4}|\d[.,:/]\d/.test(name) || /\d[.,]\d\d(?![.\d])/.test(cell.row.text),
+    hasFigures: /\d{4}|\d[.,:/]\d/.test(name) || hasPrice(cell.row),
     isSentence: words.filter((word) => /^[a-zäöü]{2}/.test(word)).length > 2,
     startsInLowerCase: /^[a-zäöü]/.test(name),
     isFragment: key.length < 3 || !/[A-ZÄÖÜ]{3}|[A-Za-zÀ-ž]{4}/.test(name),
@@ -125,6 +128,12 @@ function describeLayout({ cell, firstCell, isSenderLine }, { senderCells, typica
 function describeMentions({ name, key, cell }, { names, domains }) {
   const spellings = [key, getNameKey(foldTextWithDigraphs(name.replace(LEGAL_FORM_PATTERN, '')))];
   return {
+    isPricedItem:
+      !LEGAL_FORM_PATTERN.test(name) &&
+      name.includes(' ') &&
+      names.some(
+        (other) => other.key.endsWith(key) && other.cell !== cell && hasPrice(other.cell.row),
+      ),
     matchesDomain: domains.some((domain) =>
       spellings.some((spelling) => overlapsKey(domain, spelling)),
     ),

@@ -52,7 +52,7 @@ export const BOILERPLATE_PATTERN = matchAny(
   /\b(invoice|receipt|bill|order|copy|date|time|page|total|subtotal|cash|cashier|table|qty|tax)\b/,
   /\b(thanks?|welcome|please|description|amount|price|number|customer|terms|open|hours|your|you)\b/,
   /rechnung|quittung|beleg|kassenbon|kaufvertrag|lieferschein|datum|nummer|summe|betrag|zeiten/,
-  /\b(seite|danke?|willkommen|bitte|kunde|menge|preis|ihre?|wir|sie|uhr|eur|nr|inh|inhaber\w*)\b|geschaftsf/,
+  /\b(seite|danke?|willkommen|bitte|kunde|menge|gesamt|artikel|bezeichnung|preis|ihre?|wir|sie|uhr|eur|nr|inh|inhaber\w*)\b|geschaftsf/,
 );
 
 export const THIRD_PARTY_PATTERN =

@@ -10,6 +10,7 @@ describe('on an invoice', () => {
     'Rahmennummer: WTU123C4567K',
     'Rahmen-Nr.      WTU123C4567K      1.299,00',
     'Rahmennr.:WTU123C4567K, Farbe blau',
+    'Rahmen-N® WTU123C4567K',
     'Frame no. WTU 123 C 4567 K',
     'Frame # wtu123c4567k Size 56',
     'Trekkingrad (Rahmen: WTU123C4567K) 1 Stk',
@@ -49,6 +50,10 @@ describe('on an invoice', () => {
     expect(getTopValues(extractSuggestions([boxes], EXTRACTION_OPTIONS)).frameNumber).toBe(
       'WTU103C4567K',
     );
+  });
+
+  test('reads a dollar sign within a number as S', () => {
+    expect(extractFrameNumber('Rahmennummer C57$13778 $12.00')).toBe('C57S13778');
   });
 
   test('keeps the O of a text layer', () => {

@@ -27,6 +27,20 @@ test.each([
     'KAYUH BASIKAL CO. (M) SDN BHD',
     ['KAYUH BASIKAL', 'CO. (M) SDN BHD', 'Jalan Ria 25'],
   ],
+  [
+    'in the footer, not the bicycle that it sold',
+    'Velo Brückner',
+    [
+      'E-Bike Velmora      3.767,20',
+      'E-Bike Velmora',
+      'Rahmen-Nr. YY94161858',
+      '',
+      '',
+      '',
+      'Velo Brückner',
+      'Kirchweg 12',
+    ],
+  ],
   ['in a greeting', 'Juniper Flats', ['Welcome to Juniper Flats!', 'Tube      7.99']],
   [
     'in a return address, above a customer that is a company',
