@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { MD3DarkTheme, PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../constants/theme';
@@ -22,7 +23,18 @@ const PAPER_THEME = {
 };
 const REDUCED_MOTION_THEME = { ...PAPER_THEME, animation: { scale: 0 } };
 
+// Paper's default icon is announced as an unlabelled image inside its labelled button.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => (
+    <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />
+  ),
+};
+
 export function ThemeProvider({ children }) {
   const theme = useReducedMotion() ? REDUCED_MOTION_THEME : PAPER_THEME;
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {children}
+    </PaperProvider>
+  );
 }
