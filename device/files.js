@@ -8,7 +8,7 @@ const TEMPORARY_DIRECTORY = 'Headbadge';
 const LOW_DISK_BYTES = 10 * BYTES_PER_MEGABYTE;
 
 // Cache directory → minimum age of a stale file. Another app may still be reading a shared file,
-// and getPendingResultAsync recovers a picture that was taken before this run.
+// and getPendingResultAsync recovers an image that was taken before this run.
 const STALE_AGES_MS = {
   [TEMPORARY_DIRECTORY]: HOUR_MS,
   DocumentPicker: 0,

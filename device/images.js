@@ -1,7 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { limitSize } from '../domain/attachments/limitSize';
 
-// A decoded 12-megapixel picture holds 48 MB, so native objects are released without waiting
+// A decoded 12-megapixel image holds 48 MB, so native objects are released without waiting
 // for the garbage collector.
 async function runAndRelease(sharedObject, operation) {
   try {

@@ -3,10 +3,10 @@ import * as ImagePicker from 'expo-image-picker';
 import { parseExifTime } from '../domain/attachments/parseExifTime';
 import { PermissionDeniedError } from '../domain/errors';
 
-// At quality 1 the picker copies the original, so a picture is compressed only once.
-const PICTURE_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+// At quality 1 the picker copies the original, so an image is compressed only once.
+const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
 
-const listPictures = (result) =>
+const listImages = (result) =>
   (result?.assets ?? []).map(({ uri, fileName, mimeType, exif }) => ({
     uri,
     fileName: fileName ?? null,
@@ -14,23 +14,23 @@ const listPictures = (result) =>
     takenAt: parseExifTime(exif),
   }));
 
-async function takePicture() {
+async function captureImage() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new PermissionDeniedError('camera');
-  const result = await ImagePicker.launchCameraAsync(PICTURE_OPTIONS).catch((error) => {
+  const result = await ImagePicker.launchCameraAsync(IMAGE_OPTIONS).catch((error) => {
     // Up to Android 9, the camera also asks for the storage permission.
     const isDenied = error.code === 'ERR_USER_REJECTED_PERMISSIONS';
     throw isDenied ? new PermissionDeniedError('camera') : error;
   });
-  // Android names a new picture with a UUID, which is useless as a label.
-  return listPictures(result).map((picture) => ({ ...picture, fileName: null }));
+  // Android names a new image with a UUID, which is useless as a label.
+  return listImages(result).map((image) => ({ ...image, fileName: null }));
 }
 
 // The system's picker runs outside the app, so it needs no media library permission.
-const pickPictures = async ({ allowsMultiple }) =>
-  listPictures(
+const pickImages = async ({ allowsMultiple }) =>
+  listImages(
     await ImagePicker.launchImageLibraryAsync({
-      ...PICTURE_OPTIONS,
+      ...IMAGE_OPTIONS,
       allowsMultipleSelection: allowsMultiple,
       orderedSelection: true,
     }),
@@ -45,12 +45,12 @@ async function pickFiles({ allowsMultiple }) {
   }));
 }
 
-const recoverPictures = async () => listPictures(await ImagePicker.getPendingResultAsync());
+const recoverImages = async () => listImages(await ImagePicker.getPendingResultAsync());
 
 /** The Pickers interface on expo-image-picker and expo-document-picker. */
 export const createDevicePickers = () => ({
-  takePicture,
-  pickPictures,
+  captureImage,
+  pickImages,
   pickFiles,
-  recoverPictures,
+  recoverImages,
 });

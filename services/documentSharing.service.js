@@ -34,14 +34,14 @@ async function encodePage(platform, page) {
   });
 }
 
-/** Shares `pages`, which are pictures, as one PDF under a name made of `nameParts`. */
+/** Shares `pages`, which are images, as one PDF under a name made of `nameParts`. */
 export function useSharePagesAsPdf() {
   const platform = usePlatform();
   const paperSize = getPaperSize(useLocale().region);
   return useMutation({
     mutationFn: async ({ pages, nameParts }) => {
       const imageUris = [];
-      // One at a time, so that only one decoded picture is in memory.
+      // One at a time, so that only one decoded image is in memory.
       for (const page of pages) imageUris.push(await encodePage(platform, page));
       await platform.printer.sharePdf({
         html: renderPagesHtml(joinParts(nameParts), imageUris, paperSize),

@@ -18,7 +18,7 @@ async function listFileSlides(pdfReader, fileKind, uri) {
 }
 
 /**
- * Lists what the viewer swipes through: a slide for each picture (`uri`), each page of a PDF (`uri`
+ * Lists what the viewer swipes through: a slide for each image (`uri`), each page of a PDF (`uri`
  * and `pdfPageIndex`), and each file that cannot be shown (`problem`). All have `attachmentIndex`.
  */
 export function useSlides(attachments) {
@@ -39,7 +39,7 @@ export function useSlides(attachments) {
   }).data;
 }
 
-/** Renders a PDF page to a picture that lasts until unmount. Returns `{ uri }`, `{ error }` or {}. */
+/** Renders a PDF page to an image that lasts until unmount. Returns `{ uri }`, `{ error }` or {}. */
 export function usePdfPageImage(pdfUri, pageIndex, widthPx) {
   const { files } = usePlatform();
   const pdfReader = usePdfReader();

@@ -41,7 +41,7 @@ async function transformImage(files, transform, sourceUri, options) {
   const freeBytes = (await files.getFreeBytes()) ?? Infinity;
   if (freeBytes < MIN_FREE_BYTES) throw new StorageFullError(sourceUri);
   const { uri } = await transform(sourceUri, options).catch((cause) => {
-    throw new UserFacingError(`Cannot decode the picture at uri "${sourceUri}"`, {
+    throw new UserFacingError(`Cannot decode the image at uri "${sourceUri}"`, {
       messageKey: 'photos.errors.unreadable',
       messageValues: { count: 1 },
       cause,
@@ -99,16 +99,16 @@ export const readPickTarget = (keyValueStore) =>
 export async function pickDrafts(platform, { source, allowsMultiple = false, target }) {
   const { keyValueStore, pickers } = platform;
   const openPicker = {
-    camera: pickers.takePicture,
-    library: pickers.pickPictures,
+    camera: pickers.captureImage,
+    library: pickers.pickImages,
     files: pickers.pickFiles,
   }[source];
-  // Android may end the app while the picker is open, and deliver the picture to the next run.
+  // Android may end the app while the picker is open, and deliver the image to the next run.
   await ignoreFailure(writePreference(keyValueStore, PICK_TARGET_KEY, target));
   return prepareDrafts(platform, await openPicker({ allowsMultiple }), target.purpose);
 }
 
-/** Returns a new draft of the picture `attachment`, turned 90° clockwise. */
+/** Returns a new draft of the image `attachment`, turned 90° clockwise. */
 export async function createRotatedDraft({ files, images }, attachment) {
   const sourceUri = await resolveAttachmentUri(files, attachment);
   const options = { format: getOutputFormat(attachment), quality: PAPER_OPTIONS.quality };

@@ -1,4 +1,4 @@
-/** Resolves to the picture at `uri` as a data uri, which printing needs. `options` go to resize. */
+/** Resolves to the image at `uri` as a data uri, which printing needs. `options` go to resize. */
 export async function encodeImageAsDataUri({ files, images }, uri, options) {
   const image = await images.resize(uri, options);
   const base64 = await files

@@ -3,11 +3,11 @@ import { getFileKind, getOutputFormat } from '../domain/attachments/fileTypes';
 import { StorageFullError } from '../domain/errors';
 import { buildReport } from '../domain/reports/buildReport';
 import {
-  filterPictures,
-  getPictureKey,
-  listPictures,
-  PICTURE_LIMITS,
-} from '../domain/reports/pictures';
+  filterImages,
+  getImageKey,
+  listImages,
+  IMAGE_LIMITS,
+} from '../domain/reports/reportImages';
 import { listSelectedDocuments } from '../domain/reports/reportOptions';
 import { runAbortable } from '../domain/runAbortable';
 import { listDocumentPages } from '../domain/schemas/document';
@@ -45,40 +45,40 @@ async function inspectDocument(tools, document) {
   };
 }
 
-function encodeImage(tools, uri, { attachment, size }) {
+function encodeAtPrintSize(tools, uri, { attachment, size }) {
   const format = size === 'page' ? getOutputFormat(attachment) : 'jpeg';
   return encodeImageAsDataUri(tools, uri, {
-    ...PICTURE_LIMITS[size],
+    ...IMAGE_LIMITS[size],
     format,
     quality: JPEG_QUALITY,
   });
 }
 
-async function encodePicture(tools, picture) {
+async function encodeImage(tools, image) {
   const { files, pdfReader } = tools;
-  const uri = await files.resolveUri(picture.attachment.fileUri);
-  if (picture.pageIndex === undefined) return encodeImage(tools, uri, picture);
-  const pageUri = await pdfReader.renderPage(uri, picture.pageIndex, PICTURE_LIMITS.page.maxWidth);
-  return encodeImage(tools, pageUri, picture).finally(() => files.removeTemporaryFile(pageUri));
+  const uri = await files.resolveUri(image.attachment.fileUri);
+  if (image.pageIndex === undefined) return encodeAtPrintSize(tools, uri, image);
+  const pageUri = await pdfReader.renderPage(uri, image.pageIndex, IMAGE_LIMITS.page.maxWidth);
+  return encodeAtPrintSize(tools, pageUri, image).finally(() => files.removeTemporaryFile(pageUri));
 }
 
-// One picture at a time, so that only one is ever decoded in memory.
-async function encodePictures(tools, pictures, { pictureCache, signal, onProgress }) {
-  const pictureUrls = {};
-  for (const [index, picture] of pictures.entries()) {
-    const key = getPictureKey(picture);
-    pictureUrls[key] =
-      pictureCache.get(key) ??
-      (await runAbortable(() => encodePicture(tools, picture).catch(skipUnreadableFile), signal));
-    pictureCache.set(key, pictureUrls[key]);
-    onProgress((index + 1) / pictures.length);
+// One image at a time, so that only one is ever decoded in memory.
+async function encodeImages(tools, images, { imageCache, signal, onProgress }) {
+  const imageUrls = {};
+  for (const [index, image] of images.entries()) {
+    const key = getImageKey(image);
+    imageUrls[key] =
+      imageCache.get(key) ??
+      (await runAbortable(() => encodeImage(tools, image).catch(skipUnreadableFile), signal));
+    imageCache.set(key, imageUrls[key]);
+    onProgress((index + 1) / images.length);
   }
-  return pictureUrls;
+  return imageUrls;
 }
 
 /**
- * Builds a report and inlines its pictures at print size. Resolves to `{ report, pictureUrls,
- * warnings }`. `pictureCache` is a Map that keeps encoded pictures between calls.
+ * Builds a report and inlines its images at print size. Resolves to `{ report, imageUrls,
+ * warnings }`. `imageCache` is a Map that keeps encoded images between calls.
  */
 export async function prepareReport(tools, { request, context, ...encodingOptions }) {
   const attachedDocuments = await Promise.all(
@@ -87,16 +87,16 @@ export async function prepareReport(tools, { request, context, ...encodingOption
     ),
   );
   const report = buildReport({ ...request, attachedDocuments }, context);
-  const pictureUrls = await encodePictures(tools, listPictures(report), encodingOptions);
+  const imageUrls = await encodeImages(tools, listImages(report), encodingOptions);
   const hasUnreadableFiles =
-    Object.values(pictureUrls).includes(null) ||
+    Object.values(imageUrls).includes(null) ||
     attachedDocuments.some((document) => document.hasUnreadableFiles);
   const hasOmittedPages = attachedDocuments.some(
     ({ pages, pageCount }) => pages.length < pageCount,
   );
   return {
-    report: filterPictures(report, (picture) => pictureUrls[getPictureKey(picture)]),
-    pictureUrls,
+    report: filterImages(report, (image) => imageUrls[getImageKey(image)]),
+    imageUrls,
     warnings: [hasUnreadableFiles && 'unreadableFiles', hasOmittedPages && 'omittedPages'].filter(
       Boolean,
     ),

@@ -39,7 +39,7 @@ export function usePreparedReport(request) {
   const { assets, files, images } = usePlatform();
   const tools = { files, images, pdfReader: usePdfReader() };
   const context = useReportContext();
-  const [pictureCache] = useState(() => new Map());
+  const [imageCache] = useState(() => new Map());
   const [progress, setProgress] = useState(0);
 
   const { data, error, refetch } = useQuery({
@@ -48,7 +48,7 @@ export function usePreparedReport(request) {
       ...(await prepareReport(tools, {
         request,
         context,
-        pictureCache,
+        imageCache,
         signal,
         onProgress: setProgress,
       })),

@@ -12,7 +12,7 @@ const PDF_THUMBNAIL_WIDTH = 360;
 
 // Both hooks return undefined while the thumbnail loads, and null if the file cannot be read.
 
-/** The thumbnail of a stored picture or PDF. It is made on first use and kept. */
+/** The thumbnail of a stored image or PDF. It is made on first use and kept. */
 export function useStoredThumbnailUri(attachment) {
   const { files, images } = usePlatform();
   const pdfReader = usePdfReader();

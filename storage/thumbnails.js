@@ -3,7 +3,7 @@ import { createTaskQueue } from './taskQueue';
 
 const PENDING_PATH = `${THUMBNAILS_DIRECTORY}/pending`;
 
-// One at a time, because each thumbnail decodes a full picture.
+// One at a time, because each thumbnail decodes a full image.
 const enqueue = createTaskQueue();
 
 async function writeThumbnail(files, fileUri, renderThumbnail) {

@@ -24,7 +24,7 @@ function Preview({ attachment, uri }) {
       source={{ uri }}
       recyclingKey={uri}
       accessibilityLabel=""
-      // The disk cache would keep a copy of a deleted picture.
+      // The disk cache would keep a copy of a deleted image.
       cachePolicy="memory"
       contentPosition={contentPosition}
       style={[StyleSheet.absoluteFill, canBeTransparent && styles.paper]}

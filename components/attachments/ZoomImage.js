@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 import { Notice } from '../display/Notice';
 import { Spinner } from '../display/Spinner';
 
-/** A page of ZoomPager: the picture at `uri`, fitted into `pageSize`, or a spinner without one. */
+/** A page of ZoomPager: the image at `uri`, fitted into `pageSize`, or a spinner without one. */
 export function ZoomImage({ uri, label, pageSize }) {
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(null);
@@ -26,10 +26,10 @@ export function ZoomImage({ uri, label, pageSize }) {
       contentFit="contain"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       onError={() => setFailedUri(uri)}
-      // Panning stops at the edges of this box, so it takes the picture's own shape.
-      style={aspectRatio ? [styles.picture, fitContainer(aspectRatio, pageSize)] : pageSize}
+      // Panning stops at the edges of this box, so it takes the image's own shape.
+      style={aspectRatio ? [styles.image, fitContainer(aspectRatio, pageSize)] : pageSize}
     />
   );
 }
 
-const styles = StyleSheet.create({ picture: { backgroundColor: colors.paper } });
+const styles = StyleSheet.create({ image: { backgroundColor: colors.paper } });

@@ -1,11 +1,11 @@
 /**
  * The camera and the system's pickers. Every method resolves to a list of temporary files,
  * `{ uri, fileName, mimeType }`, which is empty on cancel. `fileName` and `mimeType` can be null.
- * Pictures also have `takenAt`, a timestamp or null.
+ * Images also have `takenAt`, a timestamp or null.
  */
 export const Pickers = [
-  'takePicture', // (). Asks for the camera permission, and rejects with PermissionDeniedError.
-  'pickPictures', // ({ allowsMultiple })
+  'captureImage', // (). Asks for the camera permission, and rejects with PermissionDeniedError.
+  'pickImages', // ({ allowsMultiple })
   'pickFiles', // ({ allowsMultiple })
-  'recoverPictures', // (). Returns, once, what was picked while Android had ended the app.
+  'recoverImages', // (). Returns, once, what was picked while Android had ended the app.
 ];

@@ -1,6 +1,6 @@
 import { getAttachmentPath } from '../../storage/paths';
-import { renderPicture } from './pictures/renderPicture';
-import * as scenes from './pictures/scenes';
+import { renderImage } from './images/renderImage';
+import * as scenes from './images/scenes';
 
 const listPhotosByBike = (localize) => ({
   commuter: [
@@ -52,7 +52,7 @@ export async function seedPhotos({ transaction, localize, getInstant }) {
       const id = `${bikeId}-${fields.subject ?? 'other'}`;
       const fileUri = getAttachmentPath(id, 'jpg');
       const takenAt = getInstant(dayOffset);
-      await transaction.addFile(renderPicture(draw), fileUri);
+      await transaction.addFile(renderImage(draw), fileUri);
       await transaction.put('photos', { id, bikeId, fileUri, takenAt, ...fields });
     }
     await transaction.update('bikes', bikeId, { coverPhotoId: `${bikeId}-side` });

@@ -12,7 +12,7 @@ const MIME_TYPES_BY_EXTENSION = new Map([
   ['pdf', 'application/pdf'],
 ]);
 const GENERIC_MIME_TYPE = 'application/octet-stream';
-// Phones cannot decode these as one picture: a TIFF can hold several pages.
+// Phones cannot decode these as one image: a TIFF can hold several pages.
 const UNSUPPORTED_IMAGE_TYPES = ['image/svg+xml', 'image/tiff'];
 const TRANSPARENT_IMAGE_TYPES = ['image/png', 'image/webp', 'image/gif'];
 
@@ -38,13 +38,13 @@ export function getFileKind(attachment) {
   return isImage ? 'image' : 'other';
 }
 
-/** The extension of the content. That of `fileName` is outdated once a picture is converted. */
+/** The extension of the content. That of `fileName` is outdated once an image is converted. */
 export function getFileExtension(attachment) {
   const mimeType = getMimeType(attachment);
   const [knownExtension] = [...MIME_TYPES_BY_EXTENSION].find(([, type]) => type === mimeType) ?? [];
   return knownExtension ?? parseExtension(attachment.fileUri ?? attachment.fileName) ?? 'bin';
 }
 
-/** The format to re-encode a picture in. JPEG would turn transparent areas black. */
+/** The format to re-encode an image in. JPEG would turn transparent areas black. */
 export const getOutputFormat = (attachment) =>
   TRANSPARENT_IMAGE_TYPES.includes(getMimeType(attachment)) ? 'png' : 'jpeg';

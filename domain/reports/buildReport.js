@@ -13,7 +13,7 @@ import {
   listBikeFacts,
 } from './sections/bikeSections';
 import { buildFactsSection } from './sections/buildFactsSection';
-import { buildPhotoSection, buildProofOfPurchaseSection } from './sections/pictureSections';
+import { buildPhotoSection, buildProofOfPurchaseSection } from './sections/imageSections';
 import {
   buildChecklistSection,
   buildIncidentListSection,

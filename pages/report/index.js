@@ -36,10 +36,10 @@ function fitPagesToWindow() {
   viewport.style.height = `${pageList.offsetHeight * scale}px`;
 }
 
-function showPictures() {
-  const pictureUrls = JSON.parse(document.getElementById('picture-urls').textContent);
+function showImages() {
+  const imageUrls = JSON.parse(document.getElementById('image-urls').textContent);
   for (const image of pageList.querySelectorAll('img')) {
-    image.src = pictureUrls[image.dataset.picture];
+    image.src = imageUrls[image.dataset.image];
   }
 }
 
@@ -48,9 +48,9 @@ async function layOutReport() {
   await waitForViewportWidth();
   paginate([...getTemplate('sections').children], addPage);
   numberPages();
-  // Serialised before the pictures are set, so that they do not cross the bridge again.
+  // Serialised before the images are set, so that they do not cross the bridge again.
   const layout = { pagesHtml: pageList.innerHTML, pageCount: pageList.childElementCount };
-  showPictures();
+  showImages();
   fitPagesToWindow();
   window.addEventListener('resize', fitPagesToWindow);
   return layout;

@@ -53,7 +53,7 @@ export function paginate(sections, addPage) {
 
   function shouldStartOnNextPage(blocks) {
     if (contentArea.querySelector('.block') === blocks[0]) return false;
-    if (blocks[0].querySelector('.picture')) return true;
+    if (blocks[0].querySelector('.image')) return true;
     const { height, bottom } = getBounds(contentArea);
     const fitsOnOnePage = measureHeight([sectionPart.firstElementChild, ...blocks]) <= height;
     return fitsOnOnePage || bottom - getBounds(blocks[0]).top < MAX_UNUSED_HEIGHT_PX;

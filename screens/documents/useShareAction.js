@@ -3,7 +3,7 @@ import { useDialog } from '../../components/overlays/DialogProvider';
 import { getFileKind } from '../../domain/attachments/fileTypes';
 import { useSharePage, useSharePagesAsPdf } from '../../services/documentSharing.service';
 
-// All pictures of the PDF are in memory at once.
+// All images of the PDF are in memory at once.
 const MAX_COMBINED_PAGE_COUNT = 30;
 
 const canCombinePages = (pages) =>

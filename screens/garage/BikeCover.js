@@ -8,8 +8,8 @@ import { colors } from '../../constants/theme';
 import { useAttachmentUri } from '../../services/attachments.service';
 import { usePhoto } from '../../services/photos.service';
 
-/** The full picture, darkened at the top so that the status bar stays legible. */
-function HeaderPicture({ photo }) {
+/** The full image, darkened at the top so that the status bar stays legible. */
+function HeaderImage({ photo }) {
   const uri = useAttachmentUri(photo);
   const gradientId = useId();
   return (
@@ -37,7 +37,7 @@ function HeaderPicture({ photo }) {
   );
 }
 
-/** The thumbnail of the bike's cover photo, or its drawing. `isHeader` loads the full picture. */
+/** The thumbnail of the bike's cover photo, or its drawing. `isHeader` loads the full image. */
 export function BikeCover({ bike, isHeader = false, style }) {
   const photo = usePhoto(bike.coverPhotoId);
   if (photo === null) return <BikeDrawing kind={bike.kind} style={style} />;
@@ -45,7 +45,7 @@ export function BikeCover({ bike, isHeader = false, style }) {
   return (
     <View aria-hidden style={[styles.box, style]}>
       {photo && <Thumbnail attachment={photo} style={StyleSheet.absoluteFill} />}
-      {photo && isHeader && <HeaderPicture photo={photo} />}
+      {photo && isHeader && <HeaderImage photo={photo} />}
     </View>
   );
 }

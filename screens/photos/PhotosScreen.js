@@ -15,7 +15,7 @@ import { useBike } from '../../services/bikes.service';
 import { useAddPhotos, usePhotos } from '../../services/photos.service';
 import { PhotoTile, TILE_MARGIN } from './PhotoTile';
 
-// From here on, words no longer fit under half-width pictures.
+// From here on, words no longer fit under half-width images.
 const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 const filterBySubject = (photos, subject) =>

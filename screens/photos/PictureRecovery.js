@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useRecoverPictures } from '../../services/pictureRecovery.service';
+import { useRecoverImages } from '../../services/imageRecovery.service';
 import { showSuccessToast } from '../../services/toast.service';
 
-/** At launch, saves and opens a picture that was taken while Android had ended the app. */
+/** At launch, saves and opens an image that was taken while Android had ended the app. */
 export function PictureRecovery() {
   const navigation = useNavigation();
-  const { mutate: recoverPictures } = useRecoverPictures();
+  const { mutate: recoverImages } = useRecoverImages();
 
   useEffect(() => {
-    function openRecoveredPictures({ bikeId, documentId }) {
+    function openRecoveredImages({ bikeId, documentId }) {
       navigation.navigate('BikeDetail', { bikeId });
       if (documentId) navigation.navigate('DocumentEditor', { documentId });
       else navigation.navigate('Photos', { bikeId });
       showSuccessToast('photos.recovery.done');
     }
-    recoverPictures(undefined, { onSuccess: (result) => result && openRecoveredPictures(result) });
-  }, [navigation, recoverPictures]);
+    recoverImages(undefined, { onSuccess: (result) => result && openRecoveredImages(result) });
+  }, [navigation, recoverImages]);
 
   return null;
 }

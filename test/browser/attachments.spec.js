@@ -1,5 +1,5 @@
 import { buildPdf } from '../support/buildPdf';
-import { buildJpeg, buildTransparentPng, inspectPicture } from '../support/pictures';
+import { buildJpeg, buildTransparentPng, inspectImage } from '../support/images';
 import { openEmptySection } from './scenes/openers';
 import { chooseFiles, toPdfFile } from './support/documents';
 import { expect, test } from './support/fixtures';
@@ -14,9 +14,9 @@ async function saveAsDocument(app, file) {
 }
 
 /** `fileGroup` is 'attachments' or 'thumbnails'. */
-async function inspectStoredPicture(page, fileGroup) {
+async function inspectStoredImage(page, fileGroup) {
   const [path] = (await listStoredFiles(page))[fileGroup];
-  return inspectPicture(await readStoredFile(page, path));
+  return inspectImage(await readStoredFile(page, path));
 }
 
 test.beforeEach(async ({ app }) => {
@@ -28,22 +28,22 @@ test('a long receipt keeps its width and loses its GPS data', async ({ app, page
   const size = { width: 600, height: 5000 };
   await saveAsDocument(app, await buildJpeg(size));
 
-  expect(await inspectStoredPicture(page, 'attachments')).toMatchObject({ ...size, hasGps: false });
+  expect(await inspectStoredImage(page, 'attachments')).toMatchObject({ ...size, hasGps: false });
 });
 
 test('a transparent PNG stays transparent and is drawn on white', async ({ app, page }) => {
   await saveAsDocument(app, await buildTransparentPng());
 
-  expect(await inspectStoredPicture(page, 'attachments')).toMatchObject({ isOpaque: false });
-  expect(await inspectStoredPicture(page, 'thumbnails')).toMatchObject({ isOpaque: false });
-  const pictureBox = app.getRow('Scan').locator('[data-expoimage]');
-  await expect(pictureBox).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  expect(await inspectStoredImage(page, 'attachments')).toMatchObject({ isOpaque: false });
+  expect(await inspectStoredImage(page, 'thumbnails')).toMatchObject({ isOpaque: false });
+  const imageBox = app.getRow('Scan').locator('[data-expoimage]');
+  await expect(imageBox).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });
 
 test("a PDF's thumbnail is its first page", async ({ app, page }) => {
   const pdf = buildPdf([{ width: 400, height: 200 }, {}]);
   await saveAsDocument(app, toPdfFile('scan.pdf', pdf));
 
-  const { width, height } = await inspectStoredPicture(page, 'thumbnails');
+  const { width, height } = await inspectStoredImage(page, 'thumbnails');
   expect(width / height).toBe(2);
 });

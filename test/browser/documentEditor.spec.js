@@ -1,5 +1,5 @@
 import { buildPdf } from '../support/buildPdf';
-import { buildJpeg, inspectPicture } from '../support/pictures';
+import { buildJpeg, inspectImage } from '../support/images';
 import { addPages, applyScannedFrameNumber, chooseFiles, toPdfFile } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { exportPdf } from './support/printedPdf';
@@ -8,7 +8,7 @@ import { listStoredFiles } from './support/storedFiles';
 const NO_FILES = { attachments: [], thumbnails: [] };
 const MANUAL = toPdfFile('Motor_manual.pdf', buildPdf(Array(8).fill({ lines: ['Motor'] })));
 
-const buildPictures = (widths) => Promise.all(widths.map((width) => buildJpeg({ width })));
+const buildImages = (widths) => Promise.all(widths.map((width) => buildJpeg({ width })));
 
 async function saveAndReopen(app, title) {
   await app.getButton('View full screen').waitFor();
@@ -20,7 +20,7 @@ async function saveAndReopen(app, title) {
 async function inspectSharedPage(app, pageLabel) {
   await app.tapButton('Share');
   const { content } = await app.captureSharedFile(() => app.tapButton(pageLabel));
-  return inspectPicture(content);
+  return inspectImage(content);
 }
 
 const expectRenderedPage = (app, pageLabel, expectedWidth) =>
@@ -60,9 +60,9 @@ test('a document needs a page', async ({ app }) => {
 });
 
 test('pages are saved in their new order', async ({ app }) => {
-  const [firstPicture, ...otherPictures] = await buildPictures([400, 500, 600]);
-  await chooseFiles(app, firstPicture);
-  await addPages(app, otherPictures);
+  const [firstImage, ...otherImages] = await buildImages([400, 500, 600]);
+  await chooseFiles(app, firstImage);
+  await addPages(app, otherImages);
   await app.selectOption('Page 3');
   await app.tapButton('Move page earlier');
   await app.tapButton('Move page earlier');
@@ -73,7 +73,7 @@ test('pages are saved in their new order', async ({ app }) => {
 });
 
 test('a page rotated just before saving replaces its stored file', async ({ app, page }) => {
-  await chooseFiles(app, await buildPictures([800, 400]));
+  await chooseFiles(app, await buildImages([800, 400]));
   await saveAndReopen(app, 'Invoice');
   await app.tapButton('Rotate page');
   await app.tapSave();
@@ -98,7 +98,7 @@ test('discarding a new document leaves no file', async ({ app, page }) => {
 });
 
 test('discarding an edit keeps a page that was removed', async ({ app }) => {
-  await chooseFiles(app, await buildPictures([400, 500]));
+  await chooseFiles(app, await buildImages([400, 500]));
   await saveAndReopen(app, 'Invoice');
   await app.tapButton('Remove page');
   await app.goBack();
@@ -120,18 +120,18 @@ test('deleting a document leaves no file', async ({ app, page }) => {
 });
 
 test('adding the same file again names the document that has it', async ({ app }) => {
-  const picture = await buildJpeg();
-  await chooseFiles(app, picture);
+  const image = await buildJpeg();
+  await chooseFiles(app, image);
   await app.fillFields({ Title: 'Lock receipt' });
   await saveAndReopen(app, 'Lock receipt');
   await app.goBack();
   await app.tapButton('Add document');
-  await chooseFiles(app, { ...picture, name: 'copy.jpg' });
+  await chooseFiles(app, { ...image, name: 'copy.jpg' });
 
   await expect(app.getText('This file is already in “Lock receipt” (Commuter).')).toBeVisible();
 });
 
-test('the viewer pages through an unsaved picture and PDF', async ({ app }) => {
+test('the viewer pages through an unsaved image and PDF', async ({ app }) => {
   await chooseFiles(app, [await buildJpeg(), MANUAL]);
   await app.tapButton('View full screen');
   await expectRenderedPage(app, 'Page 1', 800);
@@ -163,7 +163,7 @@ test('a PDF is shared byte for byte under a readable name', async ({ app }) => {
   expect(content).toEqual(MANUAL.buffer);
 });
 
-test('several pictures are shared as one PDF with a page each', async ({ app }) => {
+test('several images are shared as one PDF with a page each', async ({ app }) => {
   await chooseFiles(app, [await buildJpeg(), await buildJpeg({ width: 400, height: 3000 })]);
   await app.tapButton('Share');
   const { fileName, pages } = await exportPdf(app, 'All pages as one PDF');

@@ -1,6 +1,6 @@
 import { createI18n } from '../../locales/createI18n';
 import { buildPdf } from '../support/buildPdf';
-import { buildJpeg, inspectPicture } from '../support/pictures';
+import { buildJpeg, inspectImage } from '../support/images';
 import {
   buildGarage,
   buildList,
@@ -91,7 +91,7 @@ test('case 3: a photo with orientation 6 is upright in the PDF', async ({ app })
   const { content } = await exportKind(app, 'full');
 
   const firstJpeg = content.subarray(content.indexOf('ffd8ffe0', 0, 'hex'));
-  expect(await inspectPicture(firstJpeg)).toMatchObject({
+  expect(await inspectImage(firstJpeg)).toMatchObject({
     width: 585,
     height: 780,
     markedCorner: 'topRight',
@@ -99,7 +99,7 @@ test('case 3: a photo with orientation 6 is upright in the PDF', async ({ app })
 });
 
 test('an unreadable photo is left out with a warning', async ({ app }) => {
-  await openGarage(app, buildGarage({ photos: [{}] }), Buffer.from('not a picture'));
+  await openGarage(app, buildGarage({ photos: [{}] }), Buffer.from('not an image'));
 
   expect(listImages(await exportKind(app, 'full'))).toEqual([]);
   await expect(app.getText(app.t('exports.warnings.unreadableFiles'))).toBeVisible();
@@ -123,7 +123,7 @@ test('currency symbols and umlauts are set in the bundled font', async ({ app })
 });
 
 test('HTML in a field is printed as text', async ({ app }) => {
-  const marks = '</template><script>alert(1)</script><img data-picture="x"> &amp; $& {{name}}';
+  const marks = '</template><script>alert(1)</script><img data-image="x"> &amp; $& {{name}}';
   await openGarage(app, buildGarage({ bike: { marks } }));
 
   expect((await exportKind(app, 'full')).text).toContain(marks);

@@ -1,4 +1,4 @@
-import { buildJpeg } from '../support/pictures';
+import { buildJpeg } from '../support/images';
 import { buildGarage } from '../support/reportGarages';
 import {
   advanceAssistant,

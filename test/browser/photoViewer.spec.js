@@ -1,11 +1,11 @@
-import { buildJpeg, inspectPicture } from '../support/pictures';
+import { buildJpeg, inspectImage } from '../support/images';
 import { openSamplePhoto } from './scenes/photos';
 import { expect, test } from './support/fixtures';
 
 const GESTURE_STEP_COUNT = 10;
 const GESTURE_Y = 360;
 
-/** Moves one finger for each `[startX, endX]` across the picture. */
+/** Moves one finger for each `[startX, endX]` across the image. */
 async function performGesture(page, fingerPaths) {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= GESTURE_STEP_COUNT; step += 1) {
@@ -22,13 +22,13 @@ async function performGesture(page, fingerPaths) {
 }
 
 test.describe('the third of six photos', () => {
-  const getPicture = (app) => app.getByRole('img', 'Folding lock');
-  const pollPictureHeight = (app) =>
-    expect.poll(async () => (await getPicture(app).boundingBox()).height);
+  const getImage = (app) => app.getByRole('img', 'Folding lock');
+  const pollImageHeight = (app) =>
+    expect.poll(async () => (await getImage(app).boundingBox()).height);
 
   test.beforeEach(async ({ app }) => {
     await openSamplePhoto(app, 'lock');
-    await pollPictureHeight(app).toBeLessThan(300);
+    await pollImageHeight(app).toBeLessThan(300);
   });
 
   test('a swipe shows the next photo', async ({ app, page }) => {
@@ -49,13 +49,13 @@ test.describe('the third of six photos', () => {
       [215, 370],
     ]);
 
-    await pollPictureHeight(app).toBeGreaterThan(450);
+    await pollImageHeight(app).toBeGreaterThan(450);
   });
 
   test('a double tap zooms in', async ({ app, page }) => {
     await page.mouse.dblclick(195, GESTURE_Y);
 
-    await pollPictureHeight(app).toBeGreaterThan(450);
+    await pollImageHeight(app).toBeGreaterThan(450);
   });
 
   test('a new caption and subject show in the grid', async ({ app }) => {
@@ -79,7 +79,7 @@ test.describe('the third of six photos', () => {
     const { fileName, content } = await app.captureSharedFile(() => app.tapButton('Share'));
 
     expect(fileName).toBe('Commuter - Folding lock.jpg');
-    expect(await inspectPicture(content)).toMatchObject({ format: 'jpeg', width: 960 });
+    expect(await inspectImage(content)).toMatchObject({ format: 'jpeg', width: 960 });
   });
 
   test('deleting it shows the photo after it', async ({ app }) => {

@@ -1,13 +1,13 @@
 import { open } from 'node:fs/promises';
 import { MAX_ATTACHMENT_BYTES } from '../../constants/limits';
-import { buildJpeg, inspectPicture } from '../support/pictures';
+import { buildJpeg, inspectImage } from '../support/images';
 import { openEmptySection } from './scenes/openers';
 import { expect, test } from './support/fixtures';
 import { listStoredFiles, readStoredFile } from './support/storedFiles';
 
 const pickFromLibrary = (app, files) => app.pickFiles(() => app.tapButton('Library'), files);
 
-const listShownPictureSizes = (page) =>
+const listShownImageSizes = (page) =>
   page
     .locator('img')
     .filter({ visible: true })
@@ -24,7 +24,7 @@ test.describe('a 4032×3024 JPEG with orientation 6 and GPS data', () => {
   test('case 3: it is stored upright, downsized and without GPS data', async ({ page }) => {
     const { attachments } = await listStoredFiles(page);
 
-    expect(await inspectPicture(await readStoredFile(page, attachments[0]))).toMatchObject({
+    expect(await inspectImage(await readStoredFile(page, attachments[0]))).toMatchObject({
       format: 'jpeg',
       width: 1800,
       height: 2400,
@@ -34,11 +34,11 @@ test.describe('a 4032×3024 JPEG with orientation 6 and GPS data', () => {
   });
 
   test('case 3: the grid and the Garage card draw an upright thumbnail', async ({ app, page }) => {
-    await expect.poll(() => listShownPictureSizes(page)).toEqual([[720, 960]]);
+    await expect.poll(() => listShownImageSizes(page)).toEqual([[720, 960]]);
 
     await app.restart();
 
-    await expect.poll(() => listShownPictureSizes(page)).toEqual([[720, 960]]);
+    await expect.poll(() => listShownImageSizes(page)).toEqual([[720, 960]]);
   });
 });
 
@@ -59,7 +59,7 @@ test('of several photos added at once, the first becomes the cover', async ({ ap
   await expect(app.getRow('Photo')).toHaveText([/Cover$/, /\d$/, /\d$/]);
 });
 
-test('a damaged picture is reported, and the others are kept', async ({ app }) => {
+test('a damaged image is reported, and the others are kept', async ({ app }) => {
   const damagedFile = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
 
   await pickFromLibrary(app, [await buildJpeg(), damagedFile, await buildJpeg()]);
@@ -95,9 +95,9 @@ test('deleting the last photo returns to the empty grid and leaves no file', asy
 });
 
 test('the grid mounts only the photos near the screen', async ({ app }) => {
-  const picture = await buildJpeg({ width: 40, height: 30 });
+  const image = await buildJpeg({ width: 40, height: 30 });
 
-  await pickFromLibrary(app, Array(30).fill(picture));
+  await pickFromLibrary(app, Array(30).fill(image));
   await app.getByRole('radio', 'All · 30').waitFor({ timeout: 90_000 });
   await app.waitUntilSettled();
 

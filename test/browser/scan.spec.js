@@ -1,5 +1,5 @@
 import { buildPdf } from '../support/buildPdf';
-import { drawPaperPicture } from '../support/paperPictures';
+import { drawPaperImage } from '../support/paperImages';
 import { searchDocuments, toPdfFile } from './support/documents';
 import { expect, test } from './support/fixtures';
 import {
@@ -108,7 +108,7 @@ test.describe('on a document', () => {
   });
 
   test('a PDF without a text layer is read from its rendered page', async ({ app, browser }) => {
-    const { buffer } = await drawPaperPicture([['Zweirad Lindner GmbH'], ['Summe EUR', '79,90']]);
+    const { buffer } = await drawPaperImage([['Zweirad Lindner GmbH'], ['Summe EUR', '79,90']]);
     const printPage = await browser.newPage();
     await printPage.setContent(
       `<img width="100%" src="data:image/jpeg;base64,${buffer.toString('base64')}">`,
@@ -121,8 +121,8 @@ test.describe('on a document', () => {
     await expect(getReviewCheckbox(app, 'Amount')).toContainText('€79.90');
   });
 
-  test('a picture without text says so', async ({ app }) => {
-    await openNewDocument(app, await drawPaperPicture([]));
+  test('an image without text says so', async ({ app }) => {
+    await openNewDocument(app, await drawPaperImage([]));
     await app.tapButton('Scan text');
 
     await expect(app.getText(/^No text was found/)).toBeVisible();
@@ -165,7 +165,7 @@ test('the camera reads a frame number off the frame', async ({ app }) => {
   await app.tapButton('Add bike');
   await app.pickFiles(
     () => app.tapButton('Read the frame number with the camera'),
-    await drawPaperPicture([['WTU347K8829']]),
+    await drawPaperImage([['WTU347K8829']]),
   );
   await waitForReview(app);
   await getReviewCheckbox(app, 'Frame number').click();

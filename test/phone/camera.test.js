@@ -1,5 +1,5 @@
 import '../support/mockPhoneLibraries';
-import { createPictureResult } from '../support/mockPickers';
+import { createImageResult } from '../support/mockPickers';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -35,8 +35,8 @@ test('a denied camera offers "Open settings" inline', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('discarding an edit removes the picture that was taken for it', async () => {
-  ImagePicker.launchCameraAsync.mockResolvedValue(createPictureResult());
+test('discarding an edit removes the image that was taken for it', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createImageResult());
   await tapButtons('Gravel', 'Documents', 'Add document', 'Take photo', 'Rotate page');
   await waitFor(() => expect(listCacheFiles()).toHaveLength(2), WAIT_OPTIONS);
 
@@ -46,33 +46,33 @@ test('discarding an edit removes the picture that was taken for it', async () =>
 });
 
 describe('when Android ends the app while the camera is open', () => {
-  async function takePictureAcrossRestart(...buttonNames) {
+  async function captureImageAcrossRestart(...buttonNames) {
     ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
     await tapButtons(...buttonNames);
     await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled(), WAIT_OPTIONS);
     screen.unmount();
 
-    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(createPictureResult());
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(createImageResult());
     render(<PhoneApp />);
     await findText('Your picture was recovered and saved');
   }
 
   test('a photo is saved with its bike and subject, and shown', async () => {
-    await takePictureAcrossRestart('Gravel', /^Next: add a side photo/, 'Camera');
+    await captureImageAcrossRestart('Gravel', /^Next: add a side photo/, 'Camera');
 
     expect(await readRecords('photos')).toMatchObject([{ bikeId: 'gravel', subject: 'side' }]);
     expect(await findText('Side view · 1')).toBeOnTheScreen();
   });
 
-  test('a picture of paper is saved as a document, which opens for editing', async () => {
-    await takePictureAcrossRestart('Gravel', 'Documents', 'Add document', 'Take photo');
+  test('an image of paper is saved as a document, which opens for editing', async () => {
+    await captureImageAcrossRestart('Gravel', 'Documents', 'Add document', 'Take photo');
 
     expect(await readRecords('documents')).toMatchObject([{ bikeId: 'gravel' }]);
     expect(await screen.findByDisplayValue('Recovered picture')).toBeOnTheScreen();
   });
 
-  test('a picture for an unsaved bike gets a bike of its own', async () => {
-    await takePictureAcrossRestart('Add bike', 'Read the frame number with the camera');
+  test('an image for an unsaved bike gets a bike of its own', async () => {
+    await captureImageAcrossRestart('Add bike', 'Read the frame number with the camera');
 
     const [photo] = await readRecords('photos');
     const bikes = await readRecords('bikes');

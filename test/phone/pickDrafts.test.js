@@ -1,4 +1,4 @@
-import { createFileResult, createPictureResult } from '../support/mockPickers';
+import { createFileResult, createImageResult } from '../support/mockPickers';
 import { createTestStore } from '../support/createTestStore';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -27,10 +27,10 @@ beforeEach(async () => {
 });
 
 const pickFrom = (source, purpose) => pickDrafts(platform, { source, target: { purpose } });
-const readPicture = async (draft) => JSON.parse(await new File(draft.uri).text());
+const readImage = async (draft) => JSON.parse(await new File(draft.uri).text());
 
-async function pickPicture(purpose, picture) {
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue(createPictureResult(picture));
+async function pickImage(purpose, image) {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(createImageResult(image));
   const [draft] = await pickFrom('library', purpose);
   return draft;
 }
@@ -43,13 +43,13 @@ test.each(['camera', 'library', 'files'])(
 );
 
 test('case 3: a sideways photo becomes upright and smaller, without GPS data', async () => {
-  const draft = await pickPicture('photo', { orientation: 6, hasGps: true });
-  expect(await readPicture(draft)).toEqual({ width: 1800, height: 2400 });
+  const draft = await pickImage('photo', { orientation: 6, hasGps: true });
+  expect(await readImage(draft)).toEqual({ width: 1800, height: 2400 });
 });
 
-test('a picture that needs no resizing also loses its GPS data', async () => {
-  const draft = await pickPicture('paper', { width: 640, height: 480, hasGps: true });
-  expect(await readPicture(draft)).toEqual({ width: 640, height: 480 });
+test('an image that needs no resizing also loses its GPS data', async () => {
+  const draft = await pickImage('paper', { width: 640, height: 480, hasGps: true });
+  expect(await readImage(draft)).toEqual({ width: 640, height: 480 });
 });
 
 test.each([
@@ -57,39 +57,39 @@ test.each([
   ['paper', 'image/heic', 'image/jpeg'],
   ['paper', 'image/png', 'image/png'],
 ])('a %s of type %s becomes %s', async (purpose, mimeType, expectedType) => {
-  expect((await pickPicture(purpose, { mimeType })).mimeType).toBe(expectedType);
+  expect((await pickImage(purpose, { mimeType })).mimeType).toBe(expectedType);
 });
 
 test('a long receipt keeps its width', async () => {
   const size = { width: 1100, height: 9000 };
-  expect(await readPicture(await pickPicture('paper', size))).toEqual(size);
+  expect(await readImage(await pickImage('paper', size))).toEqual(size);
 });
 
 test('a very long receipt is reduced to 24 megapixels', async () => {
-  const draft = await pickPicture('paper', { width: 2400, height: 14_400 });
-  expect(await readPicture(draft)).toEqual({ width: 2000, height: 12_000 });
+  const draft = await pickImage('paper', { width: 2400, height: 14_400 });
+  expect(await readImage(draft)).toEqual({ width: 2000, height: 12_000 });
 });
 
 test('a photo is dated from its EXIF data', async () => {
   const exif = { DateTimeOriginal: '2024:03:14 10:22:01', OffsetTimeOriginal: '+01:00' };
-  expect((await pickPicture('photo', { exif })).takenAt).toBe('2024-03-14T09:22:01.000Z');
+  expect((await pickImage('photo', { exif })).takenAt).toBe('2024-03-14T09:22:01.000Z');
 });
 
 test("the picker's copy, which has the GPS data, is removed", async () => {
-  await pickPicture('photo', { hasGps: true });
+  await pickImage('photo', { hasGps: true });
   expect(disk.listChildPaths(`${disk.cachePath}/ImagePicker`)).toEqual([]);
 });
 
-test('every decoded picture is released', async () => {
-  await createRotatedDraft(platform, await pickPicture('photo'));
+test('every decoded image is released', async () => {
+  await createRotatedDraft(platform, await pickImage('photo'));
   expect(unreleasedObjects.size).toBe(0);
 });
 
 test('a rotated draft keeps the hash of the picked file', async () => {
-  const draft = await pickPicture('paper', { width: 600, height: 800 });
+  const draft = await pickImage('paper', { width: 600, height: 800 });
   const rotatedDraft = await createRotatedDraft(platform, draft);
 
-  expect(await readPicture(rotatedDraft)).toEqual({ width: 800, height: 600 });
+  expect(await readImage(rotatedDraft)).toEqual({ width: 800, height: 600 });
   expect(rotatedDraft.fileHash).toBe(draft.fileHash);
 });
 
@@ -105,7 +105,7 @@ test('a PDF with a generic type is recognised and kept byte for byte', async () 
 test('on a nearly full disk there is no draft, and a toast says why', async () => {
   disk.freeBytes = 1000;
 
-  expect(await pickPicture('photo')).toBeUndefined();
+  expect(await pickImage('photo')).toBeUndefined();
   expect(Toast.show.mock.lastCall[0].props.messageKey).toBe('common.errors.storageFull');
 });
 

@@ -1,5 +1,5 @@
 import '../support/mockPhoneLibraries';
-import { createPictureResult } from '../support/mockPickers';
+import { createImageResult } from '../support/mockPickers';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
@@ -25,7 +25,7 @@ test.each([
       ...getDefaultSettings({}),
       cloudOcrEnabled,
     });
-    ImagePicker.launchCameraAsync.mockResolvedValue(createPictureResult());
+    ImagePicker.launchCameraAsync.mockResolvedValue(createImageResult());
     await launchWithBikes([buildBike()]);
     await tapButtons('Commuter', 'Documents', 'Add document', 'Take photo');
     await screen.findByRole('button', { name: 'Rotate page' }, WAIT_OPTIONS);

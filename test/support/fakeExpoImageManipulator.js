@@ -1,5 +1,5 @@
 // expo-image-manipulator over fakeExpoFileSystem.js, following the library's Kotlin and Swift
-// source. A picture is a JSON file of `{ width, height, orientation?, hasGps? }`.
+// source. An image is a JSON file of `{ width, height, orientation?, hasGps? }`.
 import { File, writeCacheFile } from './fakeExpoFileSystem';
 
 const SIDEWAYS_ORIENTATIONS = [5, 6, 7, 8];
@@ -16,7 +16,7 @@ function createSharedObject(members) {
 }
 
 // Decoding applies the orientation and drops all metadata.
-async function decodePicture(uri) {
+async function decodeImage(uri) {
   const { width, height, orientation } = JSON.parse(await new File(uri).text());
   const size = { width, height };
   return SIDEWAYS_ORIENTATIONS.includes(orientation) ? swapSides(size) : size;
@@ -33,7 +33,7 @@ const createImage = (size) =>
   });
 
 function manipulate(uri) {
-  let task = decodePicture(uri);
+  let task = decodeImage(uri);
   function addTransformer(transformSize) {
     task = task.then(transformSize);
     return context;

@@ -23,10 +23,10 @@ beforeEach(() => {
   getDocumentAsync.mockResolvedValue(CANCELED_RESULT);
 });
 
-/** Writes a picture into the cache, as expo-image-picker does, and returns the picker's result. */
-export function createPictureResult({ mimeType = 'image/jpeg', exif = null, ...picture } = {}) {
+/** Writes an image into the cache, as expo-image-picker does, and returns the picker's result. */
+export function createImageResult({ mimeType = 'image/jpeg', exif = null, ...image } = {}) {
   const fileName = `IMG_0001.${mimeType.split('/')[1]}`;
-  const content = JSON.stringify({ width: 4032, height: 3024, ...picture });
+  const content = JSON.stringify({ width: 4032, height: 3024, ...image });
   const uri = writeCacheFile(`ImagePicker/${fileName}`, content);
   return { canceled: false, assets: [{ uri, fileName, mimeType, exif }] };
 }

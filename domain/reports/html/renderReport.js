@@ -4,7 +4,7 @@ import { renderSection } from './renderSection';
 import { buildReportStyles, PREVIEW_STYLES } from './stylesheets';
 
 // Text cannot match this, because "<" in text is always serialised as an entity.
-const PICTURE_TAG_PATTERN = /<img data-picture="([^"]*)"/g;
+const IMAGE_TAG_PATTERN = /<img data-image="([^"]*)"/g;
 
 function renderDocument({ report, fontHtml }, { head, body }) {
   return markup`<!doctype html><html lang="${report.language}"><head><meta charset="utf-8">
@@ -21,11 +21,11 @@ const renderEmptyPage = (labels) => markup`<div class="page">
 </div></div>`;
 
 /**
- * Renders `{ report, pictureUrls, fontHtml, scriptHtml }` as a document that lays out its own
+ * Renders `{ report, imageUrls, fontHtml, scriptHtml }` as a document that lays out its own
  * pages, then posts `{ layout: { pagesHtml, pageCount } }` or `{ error }` to the app.
  */
 export function renderPreviewHtml(preparedReport) {
-  const { report, pictureUrls, scriptHtml } = preparedReport;
+  const { report, imageUrls, scriptHtml } = preparedReport;
   const sections = report.sections.map((section) =>
     renderSection(section, report.labels.continued),
   );
@@ -35,7 +35,7 @@ export function renderPreviewHtml(preparedReport) {
     body: markup`<main><div class="pages"></div></main>
 <template id="page">${renderEmptyPage(report.labels)}</template>
 <template id="sections">${sections}</template>
-<script type="application/json" id="picture-urls">${trustHtml(JSON.stringify(pictureUrls))}</script>
+<script type="application/json" id="image-urls">${trustHtml(JSON.stringify(imageUrls))}</script>
 ${trustHtml(scriptHtml)}`,
   });
 }
@@ -43,8 +43,8 @@ ${trustHtml(scriptHtml)}`,
 /** Renders the `pagesHtml` that the preview posted as a document without scripts. */
 export function renderPrintHtml(preparedReport, pagesHtml) {
   const illustratedHtml = pagesHtml.replace(
-    PICTURE_TAG_PATTERN,
-    (_tag, pictureKey) => `<img src="${preparedReport.pictureUrls[pictureKey]}"`,
+    IMAGE_TAG_PATTERN,
+    (_tag, imageKey) => `<img src="${preparedReport.imageUrls[imageKey]}"`,
   );
   return renderDocument(preparedReport, {
     body: markup`<div class="pages">${trustHtml(illustratedHtml)}</div>`,

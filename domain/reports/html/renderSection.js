@@ -1,13 +1,13 @@
 // A section is a head followed by blocks, and a block is a row of cells. pages/report/ relies on
 // this structure to distribute the blocks over pages.
-import { getPictureKey } from '../pictures';
+import { getImageKey } from '../reportImages';
 import { drawBike, drawCheckbox } from './drawings';
 import { markup } from './markup';
 
 const FACTS_PER_ROW = 3;
 const MAX_SHORT_FACT_LENGTH = 64;
 const MAX_DISPLAY_TEXT_LENGTH = 60;
-const PICTURE_LAYOUTS = {
+const IMAGE_LAYOUTS = {
   small: { columnCount: 3, className: 'three-columns' },
   large: { columnCount: 2, className: 'two-columns' },
   page: { columnCount: 1, className: 'full-page' },
@@ -30,8 +30,8 @@ function renderText(text, className = '') {
 const renderSubheading = (title) =>
   Boolean(title) && renderBlock('subheading', markup`<h3>${title}</h3>`);
 
-const renderPicture = (picture) =>
-  markup`<div class="picture"><img data-picture="${getPictureKey(picture)}" alt=""></div>`;
+const renderImage = (image) =>
+  markup`<div class="image"><img data-image="${getImageKey(image)}" alt=""></div>`;
 
 const renderTitledCell = ({ title, detail }) =>
   markup`<div><strong>${title}</strong>${renderText(detail, 'secondary')}</div>`;
@@ -41,19 +41,19 @@ const getDisplayClass = (text) => (text.length > MAX_DISPLAY_TEXT_LENGTH ? 'leng
 const renderFigure = ({ label, value }) =>
   markup`<div><p class="label">${label}</p><strong class="${getDisplayClass(value)}">${value}</strong></div>`;
 
-function renderCover({ reportTitle, name, subtitle, bikeKind, pictures, figures, frameNumber }) {
+function renderCover({ reportTitle, name, subtitle, bikeKind, images, figures, frameNumber }) {
   const heading = markup`<div><p class="cover-kind">${reportTitle}</p>
 <h1 class="${getDisplayClass(name)}">${name}</h1><p class="cover-subtitle">${subtitle}</p></div>`;
-  const picture =
-    pictures.length > 0
-      ? renderPicture(pictures[0])
-      : markup`<div class="picture">${drawBike(bikeKind)}</div>`;
+  const image =
+    images.length > 0
+      ? renderImage(images[0])
+      : markup`<div class="image">${drawBike(bikeKind)}</div>`;
   const figureColumn = markup`<div class="cover-figures">${figures.map(renderFigure)}</div>`;
   return [
     renderBlock('cover-title', heading),
     figures.length > 0
-      ? renderBlock('with-figures', [picture, figureColumn])
-      : renderBlock('', picture),
+      ? renderBlock('with-figures', [image, figureColumn])
+      : renderBlock('', image),
     frameNumber && renderBlock('frame-number', renderFigure(frameNumber)),
   ];
 }
@@ -104,12 +104,12 @@ function renderTable({ columns, rows, total }) {
   ];
 }
 
-function renderPictures({ pictures }) {
-  const { columnCount, className } = PICTURE_LAYOUTS[pictures[0].size];
-  const renderCaptionedPicture = (picture) => markup`<figure>${renderPicture(picture)}
-<figcaption>${picture.title}<p class="label">${picture.detail}</p></figcaption></figure>`;
-  return splitIntoRows(pictures, columnCount).map((row) =>
-    renderBlock(`pictures ${className}`, row.map(renderCaptionedPicture)),
+function renderImages({ images }) {
+  const { columnCount, className } = IMAGE_LAYOUTS[images[0].size];
+  const renderCaptionedImage = (image) => markup`<figure>${renderImage(image)}
+<figcaption>${image.title}<p class="label">${image.detail}</p></figcaption></figure>`;
+  return splitIntoRows(images, columnCount).map((row) =>
+    renderBlock(`images ${className}`, row.map(renderCaptionedImage)),
   );
 }
 
@@ -139,7 +139,7 @@ const RENDERERS_BY_TYPE = {
   cover: renderCover,
   facts: renderFacts,
   table: renderTable,
-  pictures: renderPictures,
+  images: renderImages,
   checklists: renderChecklists,
   timeline: renderTimeline,
   message: renderMessage,

@@ -53,8 +53,8 @@ const COVER_STYLES = `
 .cover-section h1 { font-size: 36px; line-height: 46px; }
 .cover-subtitle { font-size: 15px; line-height: 22px; color: ${textOnNavy}; }
 .cover-section .with-figures { --columns: 416px minmax(0, 1fr); column-gap: 32px; }
-.cover-section .picture { height: 312px; background: ${navyLight}; }
-.cover-section .picture svg { width: 100%; height: 100%; padding: 16px; }
+.cover-section .image { height: 312px; background: ${navyLight}; }
+.cover-section .image svg { width: 100%; height: 100%; padding: 16px; }
 .cover-figures { display: flex; flex-direction: column; justify-content: center; gap: 22px; }
 .cover-section strong { display: block; }
 .cover-figures strong { font-size: 18px; line-height: 24px; }
@@ -91,10 +91,10 @@ h3 { padding: 5px 12px; border-radius: 6px; font-size: 12px; background: ${tint}
   background: ${line}; }
 .event::after { content: ''; position: absolute; left: 123px; top: 12px; width: 10px; height: 10px;
   border-radius: 5px; background: ${accent}; }
-.pictures { padding: 4px 0 10px; }
-.picture { border-radius: 10px; overflow: hidden; background: ${tint}; }
-.picture img { width: 100%; height: 100%; object-fit: contain; }
-.three-columns .picture { height: 166px; }
+.images { padding: 4px 0 10px; }
+.image { border-radius: 10px; overflow: hidden; background: ${tint}; }
+.image img { width: 100%; height: 100%; object-fit: contain; }
+.three-columns .image { height: 166px; }
 figcaption { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 12px;
   padding-top: 5px; font-size: 11px; line-height: 16px; }`;
 
@@ -110,8 +110,8 @@ export function buildReportStyles({ width, height }) {
 @page { size: ${width}pt ${height}pt; margin: 0; }
 .pages { width: ${widthPx}px; }
 .page { width: ${widthPx}px; height: ${heightPx}px; }
-.two-columns .picture { height: ${largePhotoPx}px; }
-.full-page .picture { height: ${blockAreaPx - 2 * CAPTION_HEIGHT_PX}px; padding: 10px; }`;
+.two-columns .image { height: ${largePhotoPx}px; }
+.full-page .image { height: ${blockAreaPx - 2 * CAPTION_HEIGHT_PX}px; padding: 10px; }`;
 }
 
 export const PREVIEW_STYLES = `

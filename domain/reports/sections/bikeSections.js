@@ -38,7 +38,7 @@ export function buildCoverSection({ bike, coverPhoto, reportTitle, figures }, co
     name: bike.name,
     subtitle: joinParts([formatBrandAndModel(bike), bike.year, kindLabel]),
     bikeKind: bike.kind,
-    pictures: coverPhoto ? [{ attachment: coverPhoto, size: 'cover' }] : [],
+    images: coverPhoto ? [{ attachment: coverPhoto, size: 'cover' }] : [],
     figures,
     frameNumber: listBikeFacts(bike, ['frameNumber'], context)[0],
   };

@@ -116,7 +116,7 @@ export class AppDriver {
     return { fileName: download.suggestedFilename(), path, content: await readFile(path) };
   }
 
-  /** Waits until fonts, pictures and spinners are done and the layout has stopped moving. */
+  /** Waits until fonts, images and spinners are done and the layout has stopped moving. */
   async waitUntilSettled() {
     await this.page.waitForFunction(
       (loadingLabel) => {

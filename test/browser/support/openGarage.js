@@ -1,4 +1,4 @@
-import { buildJpeg } from '../../support/pictures';
+import { buildJpeg } from '../../support/images';
 import { FIXTURE_BACKUP, importBackup } from './backupSteps';
 
 /** Imports a garage from reportGarages.js and opens its bike. Each file is `fileContent`, or a JPEG. */

@@ -18,7 +18,7 @@ export async function capturePrintJob(app, buttonLabel = app.t('exports.share'))
   return (await app.page.waitForFunction(() => window.printJob)).jsonValue();
 }
 
-/** Runs in the page. Lists the text and pictures that reach outside their cell or content area. */
+/** Runs in the page. Lists the text and images that reach outside their cell or content area. */
 function listOverflows() {
   const TOLERANCE_PX = 1;
   const overflows = [];

@@ -1,5 +1,5 @@
 import devConfig from '../../../dev/app.config';
-import { drawReceiptPicture } from '../../support/paperPictures';
+import { drawReceiptImage } from '../../support/paperImages';
 import { chooseFiles } from './documents';
 
 const { cloudScanEndpoint } = devConfig.extra;
@@ -16,7 +16,7 @@ export const waitForReview = (app) =>
 export async function openNewDocument(app, file) {
   await app.openSection('Documents');
   await app.tapButton(app.t('documents.add'));
-  await chooseFiles(app, file ?? (await drawReceiptPicture()));
+  await chooseFiles(app, file ?? (await drawReceiptImage()));
 }
 
 export async function scanText(app) {
@@ -28,7 +28,7 @@ export async function scanText(app) {
 export async function startFromInvoice(app) {
   await app.tapButton(app.t('garage.addBike'));
   await app.tapRow(app.t('bike.invoice.label'));
-  await chooseFiles(app, await drawReceiptPicture());
+  await chooseFiles(app, await drawReceiptImage());
   await waitForReview(app);
 }
 

@@ -15,7 +15,7 @@ test('each side is at least one pixel, within its limit, and never enlarged', ()
   );
 });
 
-test('maxShortSide limits the height of a wide picture', () => {
+test('maxShortSide limits the height of a wide image', () => {
   const size = limitSize({ width: 4032, height: 3024 }, { maxShortSide: 2400 });
   expect(size).toEqual({ width: 3200, height: 2400 });
 });

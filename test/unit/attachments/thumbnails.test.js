@@ -9,7 +9,7 @@ let disk;
 let renderThumbnail;
 beforeEach(async () => {
   ({ files, disk } = await createTestStore());
-  await files.writeText(FILE_URI, 'full picture');
+  await files.writeText(FILE_URI, 'full image');
   renderThumbnail = jest.fn(() => files.writeTemporaryFile('small.jpg', 'thumbnail', 'utf8'));
 });
 
@@ -42,7 +42,7 @@ test('a half-written thumbnail is made again', async () => {
   expect(await files.readText(getThumbnailPath(FILE_URI))).toBe('thumbnail');
 });
 
-test('a picture deleted while its thumbnail renders leaves no file', async () => {
+test('an image deleted while its thumbnail renders leaves no file', async () => {
   renderThumbnail.mockImplementationOnce(async () => {
     await files.remove(FILE_URI);
     return renderThumbnail();

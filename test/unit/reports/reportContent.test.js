@@ -1,7 +1,7 @@
 import { createFormatters } from '../../../domain/formatters';
 import { buildReport } from '../../../domain/reports/buildReport';
 import { renderPreviewHtml, renderPrintHtml } from '../../../domain/reports/html/renderReport';
-import { listPictures } from '../../../domain/reports/pictures';
+import { listImages } from '../../../domain/reports/reportImages';
 import {
   getDefaultOptions,
   listReportOptions,
@@ -36,7 +36,7 @@ function buildTestReport(kind, garage, { options, context } = {}) {
 const renderHtml = (...reportArguments) =>
   renderPreviewHtml({
     report: buildTestReport(...reportArguments),
-    pictureUrls: {},
+    imageUrls: {},
     fontHtml: '',
     scriptHtml: '',
   });
@@ -102,7 +102,7 @@ describe('Transfer Dossier', () => {
       photos: [{ subject: 'lock' }],
     });
 
-    expect(listPictures(buildTestReport('transfer', garage))).toEqual([]);
+    expect(listImages(buildTestReport('transfer', garage))).toEqual([]);
   });
 });
 
@@ -196,9 +196,9 @@ describe('incident report', () => {
       incidents: [{ photoIds: ['photos-1'] }],
     });
 
-    const pictures = listPictures(buildTestReport('report', garage));
+    const images = listImages(buildTestReport('report', garage));
 
-    expect(pictures.map((picture) => picture.attachment.id)).toEqual(['photos-1']);
+    expect(images.map((image) => image.attachment.id)).toEqual(['photos-1']);
   });
 
   test.each([
@@ -255,14 +255,14 @@ test.each(['full', 'transfer', 'timeline', 'report'])('kind %s escapes every tex
   expect(renderHtml(kind, JSON.parse(json), { options })).not.toContain('<marquee');
 });
 
-test('the printed document inlines each picture', () => {
+test('the printed document inlines each image', () => {
   const preparedReport = {
     report: buildTestReport('full', buildGarage()),
-    pictureUrls: { side: 'data:image/jpeg;base64,AAAA' },
+    imageUrls: { side: 'data:image/jpeg;base64,AAAA' },
     fontHtml: '',
   };
 
-  expect(renderPrintHtml(preparedReport, '<img data-picture="side" alt="">')).toContain(
+  expect(renderPrintHtml(preparedReport, '<img data-image="side" alt="">')).toContain(
     '<img src="data:image/jpeg;base64,AAAA" alt="">',
   );
 });

@@ -1,12 +1,12 @@
-import { buildCirclePath } from './renderPicture';
+import { buildCirclePath } from './renderImage';
 
-const FULL_PICTURE_PATH = 'M0 0H320V240H0Z';
+const FULL_IMAGE_PATH = 'M0 0H320V240H0Z';
 
 const repeatPath = (count, buildPath) =>
   Array.from({ length: count }, (_, index) => buildPath(index)).join('');
 
 export function drawStreet({ fillPath, strokePath, createGradient }) {
-  fillPath(FULL_PICTURE_PATH, createGradient(0, 180, ['#1f5a68', '#3f8a92']));
+  fillPath(FULL_IMAGE_PATH, createGradient(0, 180, ['#1f5a68', '#3f8a92']));
   const buildBrickRow = (row) =>
     `M0 ${row * 9}H320${repeatPath(14, (column) => `M${column * 24 + (row % 2) * 12} ${row * 9}v9`)}`;
   strokePath(repeatPath(20, buildBrickRow), '#ffffff14', 0.7);
@@ -27,7 +27,7 @@ export function drawStreet({ fillPath, strokePath, createGradient }) {
 }
 
 export function drawHills({ fillPath, strokePath, createGradient }) {
-  fillPath(FULL_PICTURE_PATH, createGradient(0, 140, ['#e9866a', '#f7bf8a', '#fdeac3']));
+  fillPath(FULL_IMAGE_PATH, createGradient(0, 140, ['#e9866a', '#f7bf8a', '#fdeac3']));
   fillPath(buildCirclePath(58, 76, 30), '#fff6dd40');
   fillPath(buildCirclePath(58, 76, 17), '#fff6dd');
   fillPath('M0 118L40 96L78 116L128 100L176 120L258 78L292 102L320 90V240H0Z', '#d5a190');
@@ -42,7 +42,7 @@ export function drawHills({ fillPath, strokePath, createGradient }) {
 
 /** The out-of-focus background of a close-up. */
 export function drawBlur({ fillPath, createGradient }, colors) {
-  fillPath(FULL_PICTURE_PATH, createGradient(0, 240, colors));
+  fillPath(FULL_IMAGE_PATH, createGradient(0, 240, colors));
   for (let index = 0; index < 14; index += 1) {
     const radius = 14 + ((index * 11) % 22);
     fillPath(buildCirclePath((index * 97) % 330, (index * index * 29) % 230, radius), '#ffffff10');

@@ -1,13 +1,13 @@
 import { drawBlur, drawHills, drawStreet } from './backdrops';
 import { BLACK, drawCommuter, drawGravelBike, GRAPHITE, SKY_BLUE, STEEL } from './bikes';
-import { buildCirclePath, PICTURE_HEIGHT, PICTURE_WIDTH } from './renderPicture';
+import { buildCirclePath, IMAGE_HEIGHT, IMAGE_WIDTH } from './renderImage';
 
 // Keeps the whole bike inside the 2:1 crop of a Garage card.
 const SIDE_VIEW = { x: 160, y: 94, scale: 0.96 };
 
-/** Centres the bike coordinates `x` and `y` in the picture. */
+/** Centres the bike coordinates `x` and `y` in the image. */
 function drawCenteredOn(painter, { x, y, scale }, draw) {
-  const origin = { x: PICTURE_WIDTH / 2 - x * scale, y: PICTURE_HEIGHT / 2 - y * scale };
+  const origin = { x: IMAGE_WIDTH / 2 - x * scale, y: IMAGE_HEIGHT / 2 - y * scale };
   painter.drawTransformed({ ...origin, scale }, draw);
 }
 

@@ -5,17 +5,17 @@ const MAX_LARGE_PHOTO_COUNT = 12;
 export function buildPhotoSection(photos, { t, formatters }) {
   if (photos.length === 0) return null;
   const size = photos.length > MAX_LARGE_PHOTO_COUNT ? 'small' : 'large';
-  const pictures = photos.map((photo) => {
+  const images = photos.map((photo) => {
     const subject = photo.subject && t(`common.photoSubjects.${photo.subject}`);
     const detail = joinParts([photo.caption && subject, formatters.formatDate(photo.takenAt)]);
     return { attachment: photo, size, title: photo.caption || subject, detail };
   });
-  return { type: 'pictures', title: t('bike.sections.Photos'), pictures };
+  return { type: 'images', title: t('bike.sections.Photos'), images };
 }
 
 /** `attachedDocuments` is a list of `{ document, pages, pageCount }`. */
 export function buildProofOfPurchaseSection(attachedDocuments, { t }) {
-  const pictures = attachedDocuments.flatMap(({ document, pages, pageCount }) =>
+  const images = attachedDocuments.flatMap(({ document, pages, pageCount }) =>
     pages.map((page, index) => ({
       ...page,
       size: 'page',
@@ -23,6 +23,6 @@ export function buildProofOfPurchaseSection(attachedDocuments, { t }) {
       detail: pageCount > 1 && t('reports.sheet', { sheetNumber: index + 1, pageCount }),
     })),
   );
-  if (pictures.length === 0) return null;
-  return { type: 'pictures', title: t('bike.facts.proofOfPurchase.label'), pictures };
+  if (images.length === 0) return null;
+  return { type: 'images', title: t('bike.facts.proofOfPurchase.label'), images };
 }

@@ -1,6 +1,6 @@
 // The sample bikes, in the coordinates of BIKE_DRAWING.
 import { BIKE_DRAWING, buildSpokesPath } from '../../../constants/bikeDrawing';
-import { buildCirclePath } from './renderPicture';
+import { buildCirclePath } from './renderImage';
 
 export const BLACK = '#1c1e22';
 export const GRAPHITE = '#3a3f46';

@@ -9,7 +9,7 @@ import { discardDrafts, prepareDrafts, readPickTarget } from './drafts.service';
 import { addPhotos } from './photos.service';
 import { createId } from './records.service';
 
-// The bike editor picks pictures before its bike exists. They must not land on another bike.
+// The bike editor picks images before its bike exists. They must not land on another bike.
 const findOrCreateBike = async (transaction, bikeId, newBikeFields) =>
   (await transaction.get('bikes', bikeId)) ??
   transaction.put('bikes', {
@@ -32,10 +32,10 @@ async function saveRecoveredDrafts(transaction, { drafts, target, newBikeFields,
 }
 
 /**
- * Stores the pictures that were picked while Android had ended the app, as photos or as a new
+ * Stores the images that were picked while Android had ended the app, as photos or as a new
  * document. Resolves to `{ bikeId, documentId? }`, or to null if there are none.
  */
-export function useRecoverPictures() {
+export function useRecoverImages() {
   const { t } = useTranslation();
   const platform = usePlatform();
   const store = useStore();
@@ -43,10 +43,10 @@ export function useRecoverPictures() {
   const documentTitle = t('photos.recovery.documentTitle');
   return useMutation({
     async mutationFn() {
-      const pictures = await platform.pickers.recoverPictures();
-      if (pictures.length === 0) return null;
+      const images = await platform.pickers.recoverImages();
+      if (images.length === 0) return null;
       const target = (await readPickTarget(platform.keyValueStore)) ?? { purpose: 'photo' };
-      const drafts = await prepareDrafts(platform, pictures, target.purpose);
+      const drafts = await prepareDrafts(platform, images, target.purpose);
       if (drafts.length === 0) return null;
       return store
         .runTransaction((transaction) =>

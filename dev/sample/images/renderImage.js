@@ -1,5 +1,5 @@
-export const PICTURE_WIDTH = 320;
-export const PICTURE_HEIGHT = 240;
+export const IMAGE_WIDTH = 320;
+export const IMAGE_HEIGHT = 240;
 const PIXELS_PER_UNIT = 3;
 
 export const buildCirclePath = (x, y, radius) =>
@@ -35,10 +35,10 @@ function createPainter(context) {
 }
 
 /** Returns what `draw(painter)` draws as the data URL of a JPEG. */
-export function renderPicture(draw) {
+export function renderImage(draw) {
   const canvas = document.createElement('canvas');
-  canvas.width = PICTURE_WIDTH * PIXELS_PER_UNIT;
-  canvas.height = PICTURE_HEIGHT * PIXELS_PER_UNIT;
+  canvas.width = IMAGE_WIDTH * PIXELS_PER_UNIT;
+  canvas.height = IMAGE_HEIGHT * PIXELS_PER_UNIT;
   const context = canvas.getContext('2d', { willReadFrequently: true });
   Object.assign(context, { lineCap: 'round', lineJoin: 'round', textAlign: 'center' });
   context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);

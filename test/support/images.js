@@ -39,8 +39,8 @@ export async function buildTransparentPng() {
   return { name: 'scan.png', mimeType: 'image/png', buffer };
 }
 
-/** Describes a picture's stored pixels. `markedCorner` is where a builder's red quarter is now. */
-export async function inspectPicture(buffer) {
+/** Describes an image's stored pixels. `markedCorner` is where a builder's red quarter is now. */
+export async function inspectImage(buffer) {
   const { format, width, height } = await sharp(buffer).metadata();
   const { isOpaque } = await sharp(buffer).stats();
   const redValues = await sharp(buffer)

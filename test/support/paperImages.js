@@ -6,7 +6,7 @@ const ROW_HEIGHT = 56;
 const MARGIN = 60;
 
 /** Draws `rows` of `[leftText, rightText?]` on white paper, as a JPEG for a picker. */
-export async function drawPaperPicture(rows) {
+export async function drawPaperImage(rows) {
   const texts = rows.map(([leftText, rightText = ''], index) => {
     const y = MARGIN + ROW_HEIGHT * (index + 1);
     return `<text x="${MARGIN}" y="${y}">${escapeHtml(leftText)}</text>
@@ -19,8 +19,8 @@ export async function drawPaperPicture(rows) {
   return { name: 'paper.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-export const drawReceiptPicture = () =>
-  drawPaperPicture([
+export const drawReceiptImage = () =>
+  drawPaperImage([
     ['Zweirad Lindner GmbH'],
     ['Hafenstraße 12, 24103 Kiel'],
     ['Zahlbar bis', '28.03.2024'],
