@@ -10,6 +10,11 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+
+export const sumBy = (items, getNumber) =>
+  items.reduce((total, item) => total + getNumber(item), 0);
+
 /** Caches `compute` per argument identity. Suits records and their arrays, which are immutable. */
 export function memoizeByIdentity(compute) {
   const cache = new WeakMap();

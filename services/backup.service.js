@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { usePlatform } from '../context/PlatformContext';
 import { useSettings } from '../context/SettingsContext';
 import { useStore } from '../context/StoreContext';
-import { getToday } from '../domain/dates';
+import { getTimestamp, getToday } from '../domain/dates';
 import { buildFileName } from '../domain/fileNames';
 import { timestamp } from '../domain/schemas/fields';
 import { exportBackup } from '../storage/backup/exportBackup';
@@ -86,7 +86,7 @@ export function useExportBackup({ confirmSharing, confirmSaved }) {
     if (await confirmSharing({ byteCount: await files.getSize(uri), missingFileCount })) {
       await sharing.shareFile({ uri, fileName, mimeType: 'application/json' });
       if (!(await confirmSaved())) return;
-      saveLastBackupTime.mutate(new Date().toISOString());
+      saveLastBackupTime.mutate(getTimestamp());
       resetNudge();
     } else {
       await files.removeTemporaryFile(uri);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../context/PlatformContext';
 import { useSettings } from '../context/SettingsContext';
 import { useStore } from '../context/StoreContext';
+import { NEW_BIKE } from '../domain/bikes/bikeForm';
 import { getTimestamp } from '../domain/dates';
 import { saveDocument } from './documents.service';
 import { discardDrafts, prepareDrafts, readPickTarget } from './drafts.service';
@@ -14,8 +15,7 @@ const findOrCreateBike = async (transaction, bikeId, newBikeFields) =>
   (await transaction.get('bikes', bikeId)) ??
   transaction.put('bikes', {
     id: createId(),
-    kind: 'bike',
-    status: 'active',
+    ...NEW_BIKE,
     createdAt: getTimestamp(),
     ...newBikeFields,
   });

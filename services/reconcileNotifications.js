@@ -1,6 +1,6 @@
 import { planNotifications } from '../domain/reminders/notificationPlan';
+import { NO_NOTIFICATION } from '../domain/schemas/reminder';
 
-const NO_NOTIFICATION = { notificationId: null, notificationAt: null };
 // Android may delay an inexact alarm. One that is still queued after this long was dropped.
 const MAX_DELIVERY_DELAY_MS = 3 * 60 * 60 * 1000;
 

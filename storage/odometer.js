@@ -1,7 +1,7 @@
 import { addDays, getToday } from '../domain/dates';
 import { findLatestReading, inferImportedReading, listReadings } from '../domain/history/odometer';
 
-const loadReadings = async (transaction, bikeId) =>
+export const loadReadings = async (transaction, bikeId) =>
   listReadings({
     services: await transaction.getByBike('services', bikeId),
     readings: await transaction.getByBike('readings', bikeId),

@@ -1,15 +1,11 @@
 import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { decodeBase64 } from '../../domain/decodeBase64';
 import { StorageFullError } from '../../domain/errors';
 import { requireContainedPath } from '../../domain/relativePaths';
 import { readBlobAsBase64 } from './readBlobAsBase64';
 
 const getDescendantRange = (path) => IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
 const fetchBlob = async (uri) => (await fetch(uri)).blob();
-
-function decodeBase64(base64) {
-  const text = atob(base64);
-  return new Uint8Array(text.length).map((_byte, index) => text.charCodeAt(index));
-}
 
 const createBlob = (content, encoding) =>
   new Blob([encoding === 'base64' ? decodeBase64(content) : content]);

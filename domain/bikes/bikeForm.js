@@ -1,6 +1,8 @@
 const EBIKE_FIELDS = ['batterySerial', 'motor', 'keyNumber', 'batteryCapacityWh'];
 const SALE_FIELDS = ['saleDate', 'salePrice'];
 
+export const NEW_BIKE = { kind: 'bike', status: 'active' };
+
 export const defineBikeRules = (rule) => ({
   name: rule.text({ isRequired: true }),
   kind: rule.selection(),

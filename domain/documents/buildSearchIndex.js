@@ -1,6 +1,7 @@
-import { memoizeByIdentity } from '../collections';
+import { indexById, memoizeByIdentity } from '../collections';
 import { matchesTerm, parseSearchTerms, toSearchText } from '../search';
 import { joinParts } from '../text';
+import { yieldToEventLoop } from '../yieldToEventLoop';
 
 // Half a frame: indexing yields this often, so that typing and scrolling go on meanwhile.
 const SLICE_DURATION_MS = 8;
@@ -21,10 +22,8 @@ const createEntry = (document, scannedText) => ({
   scannedSearchText: scannedText ? foldScannedText(scannedText) : '',
 });
 
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
-
 async function createEntriesInSlices(documents, scannedTexts) {
-  const scannedTextsById = new Map(scannedTexts.map((record) => [record.id, record]));
+  const scannedTextsById = indexById(scannedTexts);
   const entries = [];
   let sliceStartMs = Date.now();
   for (const document of documents) {

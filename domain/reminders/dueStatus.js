@@ -1,3 +1,4 @@
+import { indexById } from '../collections';
 import { countDaysBetween } from '../dates';
 import { compareStrings } from '../text';
 
@@ -55,7 +56,7 @@ export const isReminderActive = (reminder, bike) =>
 
 /** Returns the due status of each active reminder of `bikes`, most urgent first. */
 export function listDueStatuses(reminders, bikes, today) {
-  const bikesById = new Map(bikes.map((bike) => [bike.id, bike]));
+  const bikesById = indexById(bikes);
   return reminders
     .filter((reminder) => isReminderActive(reminder, bikesById.get(reminder.bikeId)))
     .map((reminder) => getDueStatus(reminder, bikesById.get(reminder.bikeId), today))

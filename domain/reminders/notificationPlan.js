@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { indexById } from '../collections';
 import { addDays, toCalendarDate } from '../dates';
 import { isReminderActive } from './dueStatus';
 
@@ -38,7 +39,7 @@ export function planNotification(reminder, bike, now) {
 
 /** Returns the `{ reminder, bike, fireAt }` entries that are `pending`, nearest first, or `sent`. */
 export function planNotifications(reminders, bikes, now) {
-  const bikesById = new Map(bikes.map((bike) => [bike.id, bike]));
+  const bikesById = indexById(bikes);
   const entries = reminders.map((reminder) => {
     const bike = bikesById.get(reminder.bikeId);
     return { reminder, bike, ...planNotification(reminder, bike, now) };

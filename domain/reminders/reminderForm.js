@@ -1,5 +1,6 @@
 import { MAX_LEAD_DAYS, MAX_REPEAT_MONTHS } from '../../constants/limits';
 import { encodeInputError } from '../input/formRules';
+import { NO_NOTIFICATION } from '../schemas/reminder';
 
 export const NEW_REMINDER = {
   state: 'open',
@@ -44,6 +45,6 @@ export function applyReminderValues(reminder, values) {
     ...values,
     leadDays,
     ...(hasNewDate && { repeatDay: null }),
-    ...(hasNewFireTime && { notificationId: null, notificationAt: null }),
+    ...(hasNewFireTime && NO_NOTIFICATION),
   };
 }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { MAX_DISTANCE_KM } from '../../constants/limits';
 import { addMonths, toCalendarDate } from '../dates';
+import { NO_NOTIFICATION } from '../schemas/reminder';
 
 const REPEAT_ID = /^(.+):repeat-(\d{1,9})$/;
 // Leaves room for the suffix within the schema's limit for an id.
@@ -49,6 +50,5 @@ export const buildNextReminder = (reminder, { completionDate, completionKm }) =>
   id: getNextId(reminder.id),
   dueKm: getNextDueKm(reminder, completionKm),
   calendarUid: getCalendarUid(reminder),
-  notificationId: null,
-  notificationAt: null,
+  ...NO_NOTIFICATION,
 });

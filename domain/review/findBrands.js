@@ -1,4 +1,5 @@
 import { BRANDS } from '../../constants/brands';
+import { sumBy } from '../collections';
 import { rankCandidates } from '../receipt/confidence';
 import { foldText, foldTextWithDigraphs } from '../text';
 
@@ -12,7 +13,7 @@ const LINE_SCORES = [
 const toPaddedWords = (foldedText) => ` ${foldedText.replace(/[^a-z0-9]+/g, ' ').trim()} `;
 
 const scoreLine = (line) =>
-  LINE_SCORES.reduce((total, { pattern, score }) => total + (pattern.test(line) ? score : 0), 0);
+  sumBy(LINE_SCORES, ({ pattern, score }) => (pattern.test(line) ? score : 0));
 
 /** Returns `brand` suggestions from the whole text of an invoice. */
 export function findBrands(text) {

@@ -11,6 +11,8 @@ import {
 } from './fields';
 import { SERVICE_TYPES } from './serviceEntry';
 
+export const NO_NOTIFICATION = { notificationId: null, notificationAt: null };
+
 export const reminderSchema = z.object({
   ...bikeChildFields,
   title: shortText,

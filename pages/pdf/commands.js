@@ -1,8 +1,8 @@
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // With this import pdf.js parses on the page's own thread, which is not the app's.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { decodeBase64 } from '../../domain/decodeBase64';
 import { readPdfTextBoxes } from '../../domain/pdfTextBoxes';
-import { decodeBase64 } from './decodeBase64';
 
 // A canvas past about 16 million pixels, or 16,384 on a side, stays blank on phones.
 const MAX_CANVAS_PIXEL_COUNT = 12_000_000;

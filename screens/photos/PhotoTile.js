@@ -6,7 +6,7 @@ import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../context/SettingsContext';
-import { joinParts } from '../../domain/text';
+import { describePhoto } from '../../domain/photos/describePhoto';
 
 export const TILE_MARGIN = spacing.md / 2;
 
@@ -24,19 +24,17 @@ function CoverBadge() {
 
 export function PhotoTile({ photo, isCover, onPress }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const subjectLabel = photo.subject && t(`common.photoSubjects.${photo.subject}`);
-  const title = photo.caption || subjectLabel || t('photos.photo');
-  const details = joinParts([photo.caption && subjectLabel, formatDate(photo.takenAt)]);
+  const formatters = useFormatters();
+  const { title, detail } = describePhoto(photo, { t, formatters });
 
   return (
     <Touchable onPress={onPress} style={[styles.tile, isCover && styles.coverTile]}>
       <Thumbnail attachment={photo} style={styles.thumbnail} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={photo.caption ? 2 : undefined}>
-          {title}
+          {title ?? t('photos.photo')}
         </Text>
-        <Text variant="caption">{details}</Text>
+        <Text variant="caption">{detail}</Text>
       </View>
       {isCover && <CoverBadge />}
     </Touchable>

@@ -1,3 +1,5 @@
+import { sumBy } from '../../domain/collections';
+import { getTimestamp } from '../../domain/dates';
 import { ignoreFailure } from '../storeErrors';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupSchema';
 import { collectBackupContent } from './collectBackupContent';
@@ -34,11 +36,11 @@ export function exportBackup({ store, files }, { settings, fileName }, progressO
     const header = openJsonObject({
       format: BACKUP_FORMAT,
       version: BACKUP_VERSION,
-      exportedAt: new Date().toISOString(),
+      exportedAt: getTimestamp(),
       ...records,
       settings,
     });
-    const attachmentBytes = attachments.reduce((total, { size }) => total + size, 0);
+    const attachmentBytes = sumBy(attachments, (attachment) => attachment.size);
     await assertFreeSpace(files, header.length + attachmentBytes * BASE64_GROWTH);
 
     const writer = await files.openTemporaryWriter(fileName);

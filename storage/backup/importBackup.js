@@ -4,6 +4,8 @@ import {
   listReadings,
 } from '../../domain/history/odometer';
 import { RECORD_TYPES } from '../../domain/recordTypes';
+import { NO_NOTIFICATION } from '../../domain/schemas/reminder';
+import { loadReadings } from '../odometer';
 import { ATTACHMENTS_DIRECTORY, getAttachmentPath, listPaths } from '../paths';
 import { BACKUP_TYPES } from './backupSchema';
 import { assertFreeSpace } from './freeSpace';
@@ -57,7 +59,7 @@ function restoreRecord(transaction, type, record) {
   if (type === 'documents') return restoreDocument(transaction, record);
   // A notification id only means something on the phone that scheduled it.
   if (type === 'reminders') {
-    return transaction.restore(type, { ...record, notificationId: null, notificationAt: null });
+    return transaction.restore(type, { ...record, ...NO_NOTIFICATION });
   }
   return transaction.restore(type, record);
 }
@@ -70,10 +72,7 @@ async function advanceOdometers(transaction, mergedRecords) {
   ]);
   for (const bikeId of bikeIds) {
     const bike = await transaction.get('bikes', bikeId);
-    const readings = listReadings({
-      services: await transaction.getByBike('services', bikeId),
-      readings: await transaction.getByBike('readings', bikeId),
-    });
+    const readings = await loadReadings(transaction, bikeId);
     if (readings.length > 0 && !inferImportedReading(bike, readings)) {
       const { odometerKm } = findLatestReading(readings);
       await transaction.restore('bikes', { ...bike, odometerKm });

@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/collections';
 import { indexByKey } from '../transaction';
 import { BACKUP_TYPES, mapBackupTypes } from './backupSchema';
 
@@ -24,8 +25,6 @@ function compareRecords(type, records, localRecords) {
   }
   return { added, newer, revertedCount, localOnlyCount: localOnlyByKey.size };
 }
-
-const sumBy = (items, getNumber) => items.reduce((total, item) => total + getNumber(item), 0);
 
 function planWrites(backup, records) {
   const listEntries = (record) => [...(backup.fileEntriesByRecord.get(record)?.values() ?? [])];

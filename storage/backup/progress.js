@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../../domain/yieldToEventLoop';
+
 const REPORT_INTERVAL_MS = 100;
 
 /**
@@ -11,8 +13,8 @@ export function trackProgress(totalBytes, { onProgress, signal } = {}) {
     doneBytes += byteCount;
     if (onProgress && Date.now() - lastReportTime >= REPORT_INTERVAL_MS) {
       onProgress(doneBytes / totalBytes);
-      // The phone's file calls are synchronous, so only a timer lets rendering and taps through.
-      await new Promise((resolve) => setTimeout(resolve));
+      // The phone's file calls are synchronous, so they never yield.
+      await yieldToEventLoop();
       lastReportTime = Date.now();
     }
     if (signal?.aborted) throw new Error('The backup operation was aborted by its signal');

@@ -1,15 +1,15 @@
-import { joinParts } from '../../text';
+import { describePhoto } from '../../photos/describePhoto';
 
 const MAX_LARGE_PHOTO_COUNT = 12;
 
 export function buildPhotoSection(photos, { t, formatters }) {
   if (photos.length === 0) return null;
   const size = photos.length > MAX_LARGE_PHOTO_COUNT ? 'small' : 'large';
-  const images = photos.map((photo) => {
-    const subject = photo.subject && t(`common.photoSubjects.${photo.subject}`);
-    const detail = joinParts([photo.caption && subject, formatters.formatDate(photo.takenAt)]);
-    return { attachment: photo, size, title: photo.caption || subject, detail };
-  });
+  const images = photos.map((photo) => ({
+    attachment: photo,
+    size,
+    ...describePhoto(photo, { t, formatters }),
+  }));
   return { type: 'images', title: t('bike.sections.Photos'), images };
 }
 

@@ -1,3 +1,4 @@
+import { sortItems } from '../../checklists/checklistItems';
 import { groupBy } from '../../collections';
 import { getYear } from '../../dates';
 import { describeParkingSpot } from '../../incidents/describeParkingSpot';
@@ -18,10 +19,7 @@ export const buildNoteSection = (title, notes, context) =>
   );
 
 export function buildChecklistSection({ checklists, items }, { t }) {
-  const itemsByChecklistId = groupBy(
-    [...items].sort((left, right) => left.order - right.order),
-    (item) => item.checklistId,
-  );
+  const itemsByChecklistId = groupBy(sortItems(items), (item) => item.checklistId);
   const groups = checklists
     .filter((checklist) => itemsByChecklistId.has(checklist.id))
     .map((checklist) => ({

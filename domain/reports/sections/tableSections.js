@@ -1,5 +1,5 @@
 import { sortNewestFirst } from '../../history/odometer';
-import { sumServiceCosts } from '../../history/serviceCosts';
+import { formatTotals, getServiceCurrency, sumServiceCosts } from '../../history/serviceCosts';
 import { formatDue, formatRepeat } from '../../reminders/reminderTexts';
 import { compareStrings } from '../../text';
 
@@ -33,14 +33,15 @@ export function buildServiceSection({ bike, services }, { t, formatters }) {
       formatDate(service.date),
       { title: t(`common.serviceTypes.${service.type}`), detail: service.workshop },
       service.odometerKm !== null && formatDistance(service.odometerKm),
-      service.cost !== null && formatMoney(service.cost, service.currency ?? bike.currency),
+      service.cost !== null && formatMoney(service.cost, getServiceCurrency(service, bike)),
     ],
     note: service.notes,
   }));
-  const totals = sumServiceCosts(services, bike).map(({ amount, currency }) =>
-    formatMoney(amount, currency),
-  );
-  const total = totals.length > 0 ? { label: t('reports.total'), value: totals.join(' + ') } : null;
+  const totals = sumServiceCosts(services, bike);
+  const total =
+    totals.length > 0
+      ? { label: t('reports.total'), value: formatTotals(totals, formatMoney) }
+      : null;
   return buildTableSection(
     { key: 'services', columnKeys: ['date', 'service', 'odometer', 'cost'], rows, total },
     t,

@@ -7,7 +7,7 @@ import { useEditor } from '../../../components/editor/useEditor';
 import { useParsedValues } from '../../../components/editor/useRecordForm';
 import { LoadingScreen } from '../../../components/layout/LoadingScreen';
 import { useSettings } from '../../../context/SettingsContext';
-import { clearUnusedSaleCurrency, defineBikeRules } from '../../../domain/bikes/bikeForm';
+import { clearUnusedSaleCurrency, defineBikeRules, NEW_BIKE } from '../../../domain/bikes/bikeForm';
 import { HINTED_FIELDS } from '../../../domain/bikes/bikeHints';
 import { getSaleCurrency } from '../../../domain/bikes/getSaleCurrency';
 import { useBike, useDeleteBike, useSaveBike } from '../../../services/bikes.service';
@@ -22,7 +22,7 @@ function BikeEditor({ bike, focusField, initialValues, navigation }) {
   const saveBike = useSaveBike();
   const deleteBike = useDeleteBike();
   const [invoice, setInvoice] = useState(null);
-  const record = { kind: 'bike', status: 'active', currency, ...bike, ...initialValues };
+  const record = { ...NEW_BIKE, currency, ...bike, ...initialValues };
   const editor = useEditor({
     record: { ...record, saleCurrency: getSaleCurrency(record) },
     defineRules: defineBikeRules,
