@@ -1,7 +1,7 @@
 import { getNextOrder, moveItem, sortItems } from '../domain/checklists/checklistItems';
 import { groupBy, memoizeByIdentity } from '../domain/collections';
 import { createId, useBikeRecords, useRecord, useRecords, useTransaction } from './records.service';
-import { showSuccessToast } from './toast.service';
+import { showSuccessToast, showUndoToast } from './toast.service';
 
 const NO_ITEMS = [];
 
@@ -44,9 +44,6 @@ async function updateItems(transaction, { itemIds, changes }) {
     if (itemIds.includes(item.id)) await transaction.put('items', { ...item, ...changes });
   }
 }
-
-const showUndoToast = (messageKey, onPress) =>
-  showSuccessToast(messageKey, { action: { labelKey: 'common.undo', onPress } });
 
 export const useCreateChecklist = () => useTransaction(createChecklist);
 

@@ -1,30 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/PlatformContext';
 import { useLocale } from '../context/SettingsContext';
-import { getFileExtension, getOutputFormat } from '../domain/attachments/fileTypes';
+import { getOutputFormat } from '../domain/attachments/fileTypes';
 import { renderPagesHtml } from '../domain/documents/renderPagesHtml';
 import { buildFileName } from '../domain/fileNames';
 import { getPaperSize } from '../domain/reports/paperSize';
 import { joinParts } from '../domain/text';
 import { resolveAttachmentUri } from './attachments.service';
 import { encodeImageAsDataUri } from './encodeImageAsDataUri';
-import { shareFileCopy } from './sharing.service';
 
 // About 200 dpi on A4.
 const PRINTED_PAGE_OPTIONS = { maxShortSide: 1650, quality: 0.8 };
-
-/** Shares the file of `page` under a name made of `nameParts`. */
-export function useSharePage() {
-  const platform = usePlatform();
-  return useMutation({
-    mutationFn: async ({ page, nameParts }) =>
-      shareFileCopy(platform, {
-        uri: await resolveAttachmentUri(platform.files, page),
-        fileName: buildFileName(nameParts, getFileExtension(page)),
-        mimeType: page.mimeType,
-      }),
-  });
-}
 
 async function encodePage(platform, page) {
   const uri = await resolveAttachmentUri(platform.files, page);

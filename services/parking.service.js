@@ -4,7 +4,7 @@ import { usePlatform } from '../context/PlatformContext';
 import { getTimestamp } from '../domain/dates';
 import { buildNewSpot } from '../domain/parking/parkingSpot';
 import { useBikeRecords, useTransaction } from './records.service';
-import { showErrorToast, showSuccessToast } from './toast.service';
+import { showErrorToast, showSuccessToast, showUndoToast } from './toast.service';
 
 /** Returns null if the bike has no spot. */
 export function useParkingSpot(bikeId) {
@@ -17,11 +17,8 @@ function useUndoableChange(applyChange, messageKey) {
   const restoreSpot = useTransaction((transaction, spot) => transaction.put('parking', spot));
   return useTransaction(applyChange, {
     onSuccess(previousSpot) {
-      const undoAction = {
-        labelKey: 'common.undo',
-        onPress: () => restoreSpot.mutate(previousSpot),
-      };
-      showSuccessToast(messageKey, { action: previousSpot ? undoAction : undefined });
+      if (previousSpot) showUndoToast(messageKey, () => restoreSpot.mutate(previousSpot));
+      else showSuccessToast(messageKey);
     },
   });
 }

@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/PlatformContext';
 import { useStore } from '../context/StoreContext';
-import { getFileExtension, getMimeType } from '../domain/attachments/fileTypes';
 import { memoizeByIdentity } from '../domain/collections';
 import { getTimestamp } from '../domain/dates';
-import { buildFileName } from '../domain/fileNames';
 import { sortPhotos } from '../domain/photos/sortPhotos';
 import { INCIDENT_KINDS } from '../domain/schemas/incident';
 import { storeAttachment } from './attachments.service';
 import { discardDrafts, pickDrafts } from './drafts.service';
 import { createId, useBikeRecords, useRecord, useTransaction } from './records.service';
-import { shareFileCopy } from './sharing.service';
 import { showSuccessToast } from './toast.service';
 
 const getSortedPhotos = memoizeByIdentity(sortPhotos);
@@ -83,16 +80,3 @@ export async function deletePhoto(transaction, { id: photoId, bikeId }) {
 
 export const useDeletePhoto = () =>
   useTransaction(deletePhoto, { onSuccess: () => showSuccessToast('photos.delete.done') });
-
-/** Shares `photo` under a file name built from `nameParts`. */
-export function useSharePhoto() {
-  const platform = usePlatform();
-  return useMutation({
-    mutationFn: async ({ photo, nameParts }) =>
-      shareFileCopy(platform, {
-        uri: await platform.files.resolveUri(photo.fileUri),
-        fileName: buildFileName(nameParts, getFileExtension(photo)),
-        mimeType: getMimeType(photo),
-      }),
-  });
-}

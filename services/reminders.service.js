@@ -8,7 +8,7 @@ import { completeReminder, reopenReminder } from '../storage/reminderCompletion'
 import { useToday } from './clock.service';
 import { useRequestNotificationPermission } from './notifications.service';
 import { createId, useBikeRecords, useRecord, useRecords, useTransaction } from './records.service';
-import { showSuccessToast } from './toast.service';
+import { showUndoToast } from './toast.service';
 
 export const useReminder = (reminderId) => useRecord('reminders', reminderId);
 
@@ -88,9 +88,8 @@ function useUndoableCompletion(applyCompletion) {
   return useTransaction(applyCompletion, {
     onSuccess(completions) {
       if (completions.length === 0) return;
-      showSuccessToast('reminders.markedDone', {
-        messageValues: { count: completions.length },
-        action: { labelKey: 'common.undo', onPress: () => reopen.mutate(completions) },
+      showUndoToast('reminders.markedDone', () => reopen.mutate(completions), {
+        count: completions.length,
       });
     },
   });

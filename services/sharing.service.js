@@ -1,5 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/PlatformContext';
+import { getFileExtension, getMimeType } from '../domain/attachments/fileTypes';
+import { buildFileName } from '../domain/fileNames';
+import { resolveAttachmentUri } from './attachments.service';
 
 // The receiving app may read a file after the share sheet closes, so shared temporary files stay
 // until the next launch clears them.
@@ -15,8 +18,16 @@ export function useShareText() {
   });
 }
 
-/** Shares a copy of `uri`, because the share sheet shows the file's own name. */
-export async function shareFileCopy({ files, sharing }, { uri, fileName, mimeType }) {
-  const copyUri = await files.copyToTemporaryFile(uri, fileName);
-  await sharing.shareFile({ uri: copyUri, fileName, mimeType });
+/** Shares `attachment` under a file name built from `nameParts`. */
+export function useShareAttachment() {
+  const { files, sharing } = usePlatform();
+  return useMutation({
+    mutationFn: async ({ attachment, nameParts }) => {
+      const fileName = buildFileName(nameParts, getFileExtension(attachment));
+      const sourceUri = await resolveAttachmentUri(files, attachment);
+      // A copy, because the share sheet shows the file's own name.
+      const uri = await files.copyToTemporaryFile(sourceUri, fileName);
+      await sharing.shareFile({ uri, fileName, mimeType: getMimeType(attachment) });
+    },
+  });
 }

@@ -4,12 +4,15 @@ import { UserFacingError } from '../domain/errors';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-/** `action` is `{ labelKey, onPress }`, such as an undo. */
-export function showSuccessToast(messageKey, { messageValues, action } = {}) {
+export function showSuccessToast(messageKey) {
+  Toast.show({ type: 'success', visibilityTime: SHORT_DURATION_MS, props: { messageKey } });
+}
+
+export function showUndoToast(messageKey, onUndo, messageValues) {
   Toast.show({
     type: 'success',
-    visibilityTime: action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    props: { messageKey, messageValues, action },
+    visibilityTime: LONG_DURATION_MS,
+    props: { messageKey, messageValues, action: { labelKey: 'common.undo', onPress: onUndo } },
   });
 }
 

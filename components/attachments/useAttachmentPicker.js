@@ -10,7 +10,8 @@ export const SOURCE_ICONS = {
   library: 'images-outline',
   files: 'folder-open-outline',
 };
-const SOURCES_BY_PURPOSE = { photo: ['camera', 'library'], paper: ['camera', 'library', 'files'] };
+export const PHOTO_SOURCES = ['camera', 'library'];
+const SOURCES_BY_PURPOSE = { photo: PHOTO_SOURCES, paper: [...PHOTO_SOURCES, 'files'] };
 
 /** Runs tasks that resolve to drafts, and discards their drafts on unmount, also late ones. */
 function useDraftTasks() {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { getFileKind } from '../../domain/attachments/fileTypes';
-import { useSharePage, useSharePagesAsPdf } from '../../services/documentSharing.service';
+import { useSharePagesAsPdf } from '../../services/documentSharing.service';
+import { useShareAttachment } from '../../services/sharing.service';
 
 // All images of the PDF are in memory at once.
 const MAX_COMBINED_PAGE_COUNT = 30;
@@ -13,13 +14,13 @@ const canCombinePages = (pages) =>
 export function useShareAction(pages, nameParts) {
   const { t } = useTranslation();
   const { requestChoice } = useDialog();
-  const sharePage = useSharePage();
+  const sharePage = useShareAttachment();
   const sharePagesAsPdf = useSharePagesAsPdf();
 
   function listChoices() {
     const pageChoices = pages.map((page, index) => {
       const label = t('documents.pages.number', { number: index + 1 });
-      const share = () => sharePage.mutate({ page, nameParts: [...nameParts, label] });
+      const share = () => sharePage.mutate({ attachment: page, nameParts: [...nameParts, label] });
       return { label, value: share, variant: 'outlined' };
     });
     if (!canCombinePages(pages)) return pageChoices;
@@ -36,7 +37,7 @@ export function useShareAction(pages, nameParts) {
     share?.();
   }
 
-  const shareOnlyPage = () => sharePage.mutate({ page: pages[0], nameParts });
+  const shareOnlyPage = () => sharePage.mutate({ attachment: pages[0], nameParts });
 
   return {
     icon: 'share-outline',

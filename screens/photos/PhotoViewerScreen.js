@@ -7,8 +7,9 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { toCalendarDate } from '../../domain/dates';
 import { useAttachmentUri } from '../../services/attachments.service';
 import { useBike } from '../../services/bikes.service';
-import { useDeletePhoto, usePhotos, useSharePhoto } from '../../services/photos.service';
+import { useDeletePhoto, usePhotos } from '../../services/photos.service';
 import { useBikeRecords } from '../../services/records.service';
+import { useShareAttachment } from '../../services/sharing.service';
 import { PhotoDetails } from './PhotoDetails';
 import { useConfirmPhotoDeletion } from './useConfirmPhotoDeletion';
 
@@ -20,7 +21,7 @@ function PhotoPage({ photo, pageSize }) {
 
 function PhotoViewer({ bike, photos, incidents, initialIndex }) {
   const { t } = useTranslation();
-  const sharePhoto = useSharePhoto();
+  const sharePhoto = useShareAttachment();
   const deletePhoto = useDeletePhoto();
   const confirmPhotoDeletion = useConfirmPhotoDeletion();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -31,7 +32,7 @@ function PhotoViewer({ bike, photos, incidents, initialIndex }) {
 
   function shareCurrentPhoto() {
     const description = photo.caption || subjectLabel || toCalendarDate(photo.takenAt);
-    sharePhoto.mutate({ photo, nameParts: [bike.name, description] });
+    sharePhoto.mutate({ attachment: photo, nameParts: [bike.name, description] });
   }
 
   async function deleteCurrentPhoto() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SOURCE_ICONS } from '../../components/attachments/useAttachmentPicker';
+import { PHOTO_SOURCES, SOURCE_ICONS } from '../../components/attachments/useAttachmentPicker';
 import { Button, ButtonRow } from '../../components/controls/Button';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { EmptyState } from '../../components/display/EmptyState';
@@ -45,7 +45,7 @@ function AddPhotoButtons({ addPhotos }) {
   const { t } = useTranslation();
   if (addPhotos.isPending) return <Button label={t('photos.adding')} isCompact isBusy />;
 
-  const buttons = ['camera', 'library'].map((source) => ({
+  const buttons = PHOTO_SOURCES.map((source) => ({
     label: t(`photos.shortSources.${source}`),
     icon: SOURCE_ICONS[source],
     variant: source === 'camera' ? 'primary' : 'outlined',

@@ -10,7 +10,7 @@ import { SERVICE_TYPE_ICONS } from '../../../constants/icons';
 import { useFormatters } from '../../../context/SettingsContext';
 import { isServiceEntry } from '../../../domain/history/odometer';
 import { useDeleteReading, useReadings, useSaveReading } from '../../../services/history.service';
-import { showSuccessToast } from '../../../services/toast.service';
+import { showUndoToast } from '../../../services/toast.service';
 import { CardSegment } from '../CardSegment';
 import { ReadingDialog } from './ReadingDialog';
 
@@ -50,13 +50,11 @@ export function ReadingsScreen({ route, navigation }) {
   }
 
   function deleteWithUndo(reading) {
-    const undoAction = {
-      labelKey: 'common.undo',
-      onPress: () => saveReading.mutate({ bikeId, readingId: reading.id, values: reading }),
-    };
+    const restoreReading = () =>
+      saveReading.mutate({ bikeId, readingId: reading.id, values: reading });
     setDialog(null);
     deleteReading.mutate(reading, {
-      onSuccess: () => showSuccessToast('history.readings.deleted', { action: undoAction }),
+      onSuccess: () => showUndoToast('history.readings.deleted', restoreReading),
     });
   }
 

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../../components/attachments/Thumbnail';
-import { SOURCE_ICONS } from '../../../components/attachments/useAttachmentPicker';
+import { PHOTO_SOURCES, SOURCE_ICONS } from '../../../components/attachments/useAttachmentPicker';
 import { ButtonRow } from '../../../components/controls/Button';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Icon } from '../../../components/display/Icon';
@@ -11,8 +11,6 @@ import { PermissionNotice } from '../../../components/display/PermissionNotice';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useAddPhotos, usePhotos } from '../../../services/photos.service';
 import { PhotoGrid } from '../PhotoGrid';
-
-const PHOTO_SOURCES = ['camera', 'library'];
 
 function SelectablePhoto({ photo, label, isSelected, ...touchableProps }) {
   return (

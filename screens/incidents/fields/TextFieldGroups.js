@@ -7,7 +7,7 @@ import { useParsedValues } from '../../../components/editor/useRecordForm';
 import { SERIAL_INPUT_PROPS, TextField } from '../../../components/fields/TextField';
 import { useFormatters } from '../../../context/SettingsContext';
 import { describeParkingSpot } from '../../../domain/incidents/describeParkingSpot';
-import { useBikeRecords } from '../../../services/records.service';
+import { useParkingSpot } from '../../../services/parking.service';
 
 function IncidentField({ form, name, ...fieldProps }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ function SuggestedValue({ form, name, label, value }) {
 export function PlaceFields({ form, kind, bike }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const spot = useBikeRecords('parking', bike.id)?.[0];
+  const spot = useParkingSpot(bike.id);
   return (
     <>
       <IncidentField
