@@ -8,14 +8,13 @@ export class UserFacingError extends Error {
   }
 }
 
-/** `permission` is 'camera', 'photos', 'location' or 'notifications'. */
+/** `permission` is 'camera', 'location' or 'notifications'. */
 export class PermissionDeniedError extends UserFacingError {
   constructor(permission) {
     super(`Permission "${permission}" was denied`, {
       messageKey: `common.permissionDenied.${permission}`,
     });
     this.name = 'PermissionDeniedError';
-    this.permission = permission;
   }
 }
 

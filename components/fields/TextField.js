@@ -26,7 +26,6 @@ export function TextField({
   hint,
   helpText,
   accessory,
-  onFocusChange,
   multiline = false,
   ...inputProps
 }) {
@@ -39,11 +38,10 @@ export function TextField({
     field.ref(input);
   }
 
-  function handleFocusChange(hasFocus) {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
+  function handleBlur() {
+    setIsFocused(false);
     // Passing through an empty field is no mistake; Save reports it if it is required.
-    if (!hasFocus && field.value !== '') field.onBlur();
+    if (field.value !== '') field.onBlur();
   }
 
   return (
@@ -61,8 +59,8 @@ export function TextField({
             aria-label={label}
             value={field.value}
             onChangeText={field.onChange}
-            onFocus={() => handleFocusChange(true)}
-            onBlur={() => handleFocusChange(false)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
             multiline={multiline}
             autoComplete="off"
             keyboardAppearance="dark"

@@ -56,7 +56,7 @@ function BikeEditor({ bike, focusField, initialValues, navigation }) {
       <IdentityFields {...groupProps} bikeId={bike?.id} />
       <EbikeFields {...groupProps} />
       <PurchaseFields {...groupProps} />
-      <FurtherFields {...groupProps} focusField={focusField} />
+      <FurtherFields {...groupProps} />
       {bike && (
         <>
           <StatusFields {...groupProps} />

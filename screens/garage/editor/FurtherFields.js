@@ -10,19 +10,10 @@ import { SERIAL_INPUT_PROPS, TextField } from '../../../components/fields/TextFi
 import { shouldShowEbikeFields } from '../../../domain/bikes/bikeForm';
 import { CustomFields } from './CustomFields';
 
-const FOCUSABLE_FIELDS = [
-  'frameSize',
-  'wheelSize',
-  'marks',
-  'registrationNumber',
-  'lock',
-  'keyCount',
-];
-
 /** Collapsed at first, so that adding a bike stays quick. It stays open, so no error can hide. */
-export function FurtherFields({ control, getFieldProps, focusField }) {
+export function FurtherFields({ control, getFieldProps }) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(FOCUSABLE_FIELDS.includes(focusField));
+  const [isExpanded, setIsExpanded] = useState(false);
   const hasBattery = useWatch({ control, compute: shouldShowEbikeFields });
 
   if (!isExpanded) {
