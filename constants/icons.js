@@ -1,4 +1,4 @@
-// Ionicons names for the enums that several areas show.
+// Ionicons names for the enums that several screens show.
 export const DOCUMENT_CATEGORY_ICONS = {
   invoice: 'document-text-outline',
   receipt: 'receipt-outline',
@@ -20,3 +20,17 @@ export const SERVICE_TYPE_ICONS = {
 };
 
 export const INCIDENT_KIND_ICONS = { damage: 'bandage-outline', theft: 'lock-open-outline' };
+
+export const SOURCE_ICONS = {
+  camera: 'camera-outline',
+  library: 'images-outline',
+  files: 'folder-open-outline',
+};
+
+export const NOTE_KIND_ICONS = {
+  insurance: 'shield-outline',
+  leasing: 'briefcase-outline',
+  contact: 'person-outline',
+  membership: 'id-card-outline',
+  assistance: 'help-buoy-outline',
+};

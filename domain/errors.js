@@ -27,3 +27,9 @@ export class StorageFullError extends UserFacingError {
     this.name = 'StorageFullError';
   }
 }
+
+/** Returns the `{ messageKey, messageValues }` that describe `error` to the user. */
+export const getErrorMessage = (error) =>
+  error instanceof UserFacingError
+    ? { messageKey: error.messageKey, messageValues: error.messageValues }
+    : { messageKey: 'common.errors.unexpected' };

@@ -46,3 +46,6 @@ export function useDeleteBike() {
     onSuccess: (_result, bikeId) => discardDraft.mutate(bikeId),
   });
 }
+
+export const useSetBikeStatus = (bikeId) =>
+  useTransaction((transaction, status) => transaction.update('bikes', bikeId, { status }));

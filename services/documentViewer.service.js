@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { usePdfReader } from '../context/PdfReaderContext';
 import { usePlatform } from '../context/PlatformContext';
 import { getFileKind } from '../domain/attachments/fileTypes';
+import { getErrorMessage } from '../domain/errors';
 import { ignoreFailure } from '../storage/storeErrors';
 import { resolveAttachmentUri } from './attachments.service';
-import { getErrorMessage } from './toast.service';
 
 async function listFileSlides(pdfReader, fileKind, uri) {
   if (fileKind === 'image') return [{ uri }];

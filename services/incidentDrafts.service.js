@@ -1,7 +1,7 @@
 // The assistant's unfinished answers, one draft per bike.
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../context/PlatformContext';
-import { incidentDraftSchema } from '../domain/incidents/incidentDraftSchema';
+import { incidentDraftSchema } from '../domain/incidents/incidentDraft';
 import { readPreference, writePreference } from '../storage/preferences';
 
 // Mutations of one scope run in order, so a late save cannot revive a discarded draft.

@@ -28,6 +28,3 @@ export const useSaveIncident = () => useTransaction(saveIncident);
 
 export const useDeleteIncident = () =>
   useTransaction((transaction, incidentId) => transaction.remove('incidents', incidentId));
-
-export const useSetBikeStatus = (bikeId) =>
-  useTransaction((transaction, status) => transaction.update('bikes', bikeId, { status }));

@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { UserFacingError } from '../domain/errors';
+import { getErrorMessage } from '../domain/errors';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
@@ -15,12 +15,6 @@ export function showUndoToast(messageKey, onUndo, messageValues) {
     props: { messageKey, messageValues, action: { labelKey: 'common.undo', onPress: onUndo } },
   });
 }
-
-/** Returns the `{ messageKey, messageValues }` that describe `error` to the user. */
-export const getErrorMessage = (error) =>
-  error instanceof UserFacingError
-    ? { messageKey: error.messageKey, messageValues: error.messageValues }
-    : { messageKey: 'common.errors.unexpected' };
 
 export function showErrorToast(error) {
   Toast.show({ type: 'error', visibilityTime: LONG_DURATION_MS, props: getErrorMessage(error) });

@@ -1,15 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SOURCE_ICONS } from '../../constants/icons';
 import { usePlatform } from '../../context/PlatformContext';
 import { createRotatedDraft, discardDrafts, pickDrafts } from '../../services/drafts.service';
 import { useDialog } from '../overlays/DialogProvider';
 
-export const SOURCE_ICONS = {
-  camera: 'camera-outline',
-  library: 'images-outline',
-  files: 'folder-open-outline',
-};
 export const PHOTO_SOURCES = ['camera', 'library'];
 const SOURCES_BY_PURPOSE = { photo: PHOTO_SOURCES, paper: [...PHOTO_SOURCES, 'files'] };
 

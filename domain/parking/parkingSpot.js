@@ -1,3 +1,5 @@
+import { joinParts } from '../text';
+
 const NO_FIELDS = { lat: null, lng: null, accuracyM: null, note: null };
 // Five decimals of a degree are about a metre.
 const COORDINATE_DECIMALS = 5;
@@ -32,3 +34,7 @@ export function buildMapsUrl(spot, { pinLabel, operatingSystem }) {
     ? `geo:${coordinates}?q=${coordinates}`
     : `https://maps.apple.com/?ll=${coordinates}&q=${encodeURIComponent(pinLabel)}`;
 }
+
+/** The spot's note, then its coordinates on a line of their own. */
+export const describeParkingSpot = (spot) =>
+  joinParts([spot.note, hasCoordinates(spot) && formatCoordinates(spot)], '\n');

@@ -6,8 +6,8 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/display/EmptyState';
 import { Notice } from '../../components/display/Notice';
 import { colors, sizes, spacing } from '../../constants/theme';
+import { getErrorMessage } from '../../domain/errors';
 import { isDamagedDataError, useArchiveDamagedStore } from '../../services/store.service';
-import { getErrorMessage } from '../../services/toast.service';
 
 function StartOverAction({ onArchived }) {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import { Text } from '../../components/display/Text';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { colors, radii, spacing } from '../../constants/theme';
+import { getErrorMessage } from '../../domain/errors';
 import { getReportTitle } from '../../domain/reports/buildReport';
 import { getDefaultOptions, listReportOptions } from '../../domain/reports/reportOptions';
 import { MAX_PAGES_PER_DOCUMENT } from '../../services/prepareReport';
@@ -18,7 +19,6 @@ import {
   useReportContext,
   useShareReport,
 } from '../../services/reports.service';
-import { getErrorMessage } from '../../services/toast.service';
 import { ReportOptions } from './ReportOptions';
 import { ReportPages } from './ReportPages';
 import { useSaleOffer } from './useSaleOffer';

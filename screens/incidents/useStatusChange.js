@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { INCIDENT_KIND_ICONS } from '../../constants/icons';
-import { useSetBikeStatus } from '../../services/incidents.service';
+import { useSetBikeStatus } from '../../services/bikes.service';
 
 const STATUS_ICONS = { stolen: INCIDENT_KIND_ICONS.theft, active: 'bicycle-outline' };
 

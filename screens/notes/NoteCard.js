@@ -6,6 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Pill } from '../../components/display/Pill';
 import { Text } from '../../components/display/Text';
+import { NOTE_KIND_ICONS } from '../../constants/icons';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useFormatters } from '../../context/SettingsContext';
 import { countDaysBetween } from '../../domain/dates';
@@ -16,7 +17,6 @@ import { formatRelativeDays } from '../../domain/reminders/reminderTexts';
 import { useToday } from '../../services/clock.service';
 import { DUE_TONES } from '../reminders/dueTones';
 import { EndReminderRow } from './EndReminderRow';
-import { NOTE_KIND_ICONS } from './noteKindIcons';
 import { NoteRow } from './NoteRow';
 
 function EndPill({ validUntil, today }) {

@@ -5,10 +5,10 @@ import { EmptyState } from '../../components/display/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
+import { NOTE_KIND_ICONS } from '../../constants/icons';
 import { NOTE_KINDS } from '../../domain/schemas/note';
 import { useBikeNotes } from '../../services/notes.service';
 import { NoteCard } from './NoteCard';
-import { NOTE_KIND_ICONS } from './noteKindIcons';
 
 export function NotesScreen({ route, navigation }) {
   const { bikeId } = route.params;

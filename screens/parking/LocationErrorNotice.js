@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/display/Notice';
 import { PermissionNotice } from '../../components/display/PermissionNotice';
-import { PermissionDeniedError } from '../../domain/errors';
-import { getErrorMessage } from '../../services/toast.service';
+import { getErrorMessage, PermissionDeniedError } from '../../domain/errors';
 
 export function LocationErrorNotice({ error }) {
   const { t } = useTranslation();

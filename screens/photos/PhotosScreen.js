@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PHOTO_SOURCES, SOURCE_ICONS } from '../../components/attachments/useAttachmentPicker';
+import { PHOTO_SOURCES } from '../../components/attachments/useAttachmentPicker';
 import { Button, ButtonRow } from '../../components/controls/Button';
 import { ChipGroup } from '../../components/controls/ChipGroup';
 import { EmptyState } from '../../components/display/EmptyState';
 import { PermissionNotice } from '../../components/display/PermissionNotice';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { LoadingScreen } from '../../components/layout/LoadingScreen';
+import { SOURCE_ICONS } from '../../constants/icons';
 import { spacing } from '../../constants/theme';
 import { PHOTO_SUBJECTS } from '../../domain/schemas/photo';
 import { joinParts } from '../../domain/text';

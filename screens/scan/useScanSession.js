@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { Unavailable } from '../../context/interfaces/OcrEngine';
+import { getErrorMessage } from '../../domain/errors';
 import { getScannedText } from '../../domain/review/reviewItems';
 import { useScanner } from '../../services/scan.service';
-import { getErrorMessage } from '../../services/toast.service';
 
 const IDLE = { status: 'idle' };
 

@@ -1,10 +1,10 @@
 import { sortItems } from '../../checklists/checklistItems';
 import { groupBy } from '../../collections';
 import { getYear } from '../../dates';
-import { describeParkingSpot } from '../../incidents/describeParkingSpot';
 import { listIncidentRows, listOwnerRows } from '../../incidents/incidentRows';
 import { sortIncidents } from '../../incidents/sortIncidents';
 import { listNoteRows } from '../../notes/listNoteRows';
+import { describeParkingSpot } from '../../parking/parkingSpot';
 import { buildTimeline } from '../../timeline/buildTimeline';
 import { describeTimelineEntry } from '../../timeline/describeTimelineEntry';
 import { buildFactsSection } from './buildFactsSection';

@@ -1,12 +1,12 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SOURCE_ICONS } from '../../../components/attachments/useAttachmentPicker';
 import { ButtonRow } from '../../../components/controls/Button';
 import { Card } from '../../../components/display/Card';
 import { Spinner } from '../../../components/display/Spinner';
 import { Text } from '../../../components/display/Text';
 import { SplitRow } from '../../../components/layout/SplitRow';
+import { SOURCE_ICONS } from '../../../constants/icons';
 import { colors, spacing } from '../../../constants/theme';
 
 export function NoPagesCard({ control, pageEditor }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ZoomImage } from '../../../components/attachments/ZoomImage';
 import { EmptyState } from '../../../components/display/EmptyState';
+import { getErrorMessage } from '../../../domain/errors';
 import { usePdfPageImage } from '../../../services/documentViewer.service';
-import { getErrorMessage } from '../../../services/toast.service';
 
 // About 220 dpi on A4, so that small print stays sharp when zoomed.
 const PDF_PAGE_WIDTH_PX = 1800;

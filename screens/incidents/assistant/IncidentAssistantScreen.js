@@ -4,8 +4,11 @@ import { Notice } from '../../../components/display/Notice';
 import { LoadingScreen } from '../../../components/layout/LoadingScreen';
 import { useDialog } from '../../../components/overlays/DialogProvider';
 import { useFormatters } from '../../../context/SettingsContext';
-import { getTimestamp } from '../../../domain/dates';
-import { ASSISTANT_STEPS, buildInitialValues } from '../../../domain/incidents/incidentForm';
+import {
+  createIncidentDraft,
+  FIRST_STEP,
+  getNextStep,
+} from '../../../domain/incidents/incidentDraft';
 import { useBike } from '../../../services/bikes.service';
 import {
   useDiscardIncidentDraft,
@@ -17,17 +20,6 @@ import { useBikeRecords } from '../../../services/records.service';
 import { useStatusChange } from '../useStatusChange';
 import { AssistantStep } from './AssistantStep';
 
-const [FIRST_STEP] = ASSISTANT_STEPS;
-
-function createDraft(bike, photos) {
-  const now = getTimestamp();
-  return { startedAt: now, step: FIRST_STEP, values: buildInitialValues({ bike, photos, now }) };
-}
-
-// A step that was opened from the checklist leads back to it.
-const getNextStep = ({ step, returnStep }) =>
-  returnStep ?? ASSISTANT_STEPS[ASSISTANT_STEPS.indexOf(step) + 1];
-
 function IncidentAssistant({ bike, photos, storedDraft, navigation }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -36,7 +28,7 @@ function IncidentAssistant({ bike, photos, storedDraft, navigation }) {
   const saveIncident = useSaveIncident();
   const saveDraft = useSaveIncidentDraft(bike.id);
   const discardDraft = useDiscardIncidentDraft();
-  const [draft, setDraft] = useState(() => storedDraft ?? createDraft(bike, photos));
+  const [draft, setDraft] = useState(() => storedDraft ?? createIncidentDraft(bike, photos));
 
   function updateDraft({ values, ...changes }) {
     const nextDraft = { ...draft, ...changes, values: { ...draft.values, ...values } };
@@ -64,7 +56,7 @@ function IncidentAssistant({ bike, photos, storedDraft, navigation }) {
     });
     if (!isConfirmed) return;
     discardDraft.mutate(bike.id);
-    setDraft(createDraft(bike, photos));
+    setDraft(createIncidentDraft(bike, photos));
   }
 
   const isRestored = draft === storedDraft;

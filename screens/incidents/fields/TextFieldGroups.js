@@ -6,7 +6,7 @@ import { SectionHeading } from '../../../components/display/SectionHeading';
 import { useParsedValues } from '../../../components/editor/useRecordForm';
 import { SERIAL_INPUT_PROPS, TextField } from '../../../components/fields/TextField';
 import { useFormatters } from '../../../context/SettingsContext';
-import { describeParkingSpot } from '../../../domain/incidents/describeParkingSpot';
+import { describeParkingSpot } from '../../../domain/parking/parkingSpot';
 import { useParkingSpot } from '../../../services/parking.service';
 
 function IncidentField({ form, name, ...fieldProps }) {
