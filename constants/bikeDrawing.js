@@ -23,7 +23,7 @@ export const BADGE_PATH =
 const SPOKE_COUNT = 16;
 
 export function buildSpokesPath({ x, y }, radius) {
-  return Array.from({ length: SPOKE_COUNT }, (_, index) => {
+  return Array.from({ length: SPOKE_COUNT }, (_value, index) => {
     const angle = (2 * Math.PI * index) / SPOKE_COUNT;
     return `M${x} ${y}l${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;
   }).join('');

@@ -36,7 +36,7 @@ export function WebPage({
 
   return (
     <View
-      style={[style, !isInteractive && styles.untouchable]}
+      style={[style, !isInteractive && styles.nonInteractive]}
       accessible={!isInteractive}
       accessibilityLabel={accessibilityLabel}
     >
@@ -61,6 +61,6 @@ export function WebPage({
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   webView: { backgroundColor: 'transparent' },
 });

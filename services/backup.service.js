@@ -17,26 +17,26 @@ import { usePreference, useSavePreference, useSaveSettings } from './settings.se
 import { showSuccessToast } from './toast.service';
 
 const LAST_BACKUP_KEY = 'lastBackupAt';
-const NUDGE_BASELINE_KEY = 'backupNudgeBaseline';
-const NUDGE_COMMIT_COUNT = 20;
+const PROMPT_BASELINE_KEY = 'backupNudgeBaseline';
+const PROMPT_COMMIT_COUNT = 20;
 const commitCountSchema = z.int();
 
 /** Returns undefined while it loads, and null if no backup was ever saved. */
 export const useLastBackupTime = () => usePreference(LAST_BACKUP_KEY, timestamp);
 
-/** Returns a function that hides the nudge until enough further changes are saved. */
-export function useResetBackupNudge() {
+/** Returns a function that hides the prompt until enough further changes are saved. */
+export function useResetBackupPrompt() {
   const store = useStore();
-  const saveBaseline = useSavePreference(NUDGE_BASELINE_KEY);
+  const saveBaseline = useSavePreference(PROMPT_BASELINE_KEY);
   return () => saveBaseline.mutate(store.getCommitCount());
 }
 
-export function useIsBackupNudgeDue() {
+export function useIsBackupPromptDue() {
   const store = useStore();
   const commitCount = useSyncExternalStore(store.subscribe, store.getCommitCount);
-  const baseline = usePreference(NUDGE_BASELINE_KEY, commitCountSchema);
+  const baseline = usePreference(PROMPT_BASELINE_KEY, commitCountSchema);
   // The count restarts below the baseline when a damaged store is set aside.
-  return baseline !== undefined && Math.abs(commitCount - (baseline ?? 0)) >= NUDGE_COMMIT_COUNT;
+  return baseline !== undefined && Math.abs(commitCount - (baseline ?? 0)) >= PROMPT_COMMIT_COUNT;
 }
 
 /**
@@ -72,7 +72,7 @@ export function useExportBackup({ confirmSharing, confirmSaved }) {
   const store = useStore();
   const settings = useSettings();
   const saveLastBackupTime = useSavePreference(LAST_BACKUP_KEY);
-  const resetNudge = useResetBackupNudge();
+  const resetPrompt = useResetBackupPrompt();
   const { step, runStep } = useCancellableStep();
 
   async function exportAndShare() {
@@ -87,7 +87,7 @@ export function useExportBackup({ confirmSharing, confirmSaved }) {
       await sharing.shareFile({ uri, fileName, mimeType: 'application/json' });
       if (!(await confirmSaved())) return;
       saveLastBackupTime.mutate(getTimestamp());
-      resetNudge();
+      resetPrompt();
     } else {
       await files.removeTemporaryFile(uri);
     }
@@ -107,7 +107,7 @@ export function useImportBackup({ confirmSize, requestMode }) {
   const discardDraft = useDiscardIncidentDraft();
   const { cloudOcrEnabled } = useSettings();
   const saveSettings = useSaveSettings();
-  const resetNudge = useResetBackupNudge();
+  const resetPrompt = useResetBackupPrompt();
   const { step, runStep } = useCancellableStep();
 
   async function checkFile(uri, progressOptions) {
@@ -124,7 +124,7 @@ export function useImportBackup({ confirmSize, requestMode }) {
       // Consent to cloud scans is given on this device, never by a file.
       saveSettings.mutate({ ...backup.settings, cloudOcrEnabled });
       for (const bike of previousBikes) discardDraft.mutate(bike.id);
-      resetNudge();
+      resetPrompt();
     }
     showSuccessToast('backup.import.done');
   }

@@ -9,8 +9,9 @@ import { resolveAttachmentUri } from './attachments.service';
 
 async function listFileSlides(pdfReader, fileKind, uri) {
   if (fileKind === 'image') return [{ uri }];
-  if (fileKind === 'other')
+  if (fileKind === 'other') {
     return [{ problem: { messageKey: 'documents.viewer.unsupportedType' } }];
+  }
   return pdfReader.listPageSizes(uri).then(
     (pageSizes) => pageSizes.map((_size, pdfPageIndex) => ({ uri, pdfPageIndex })),
     (error) => [{ problem: getErrorMessage(error) }],

@@ -53,7 +53,9 @@ const replaceScannedText = (transaction, { id, bikeId }, ocrText) =>
  */
 export async function saveDocument(transaction, { documentId, values, pages, ocrText }) {
   if (pages.length === 0) {
-    throw new UserFacingError('pages is empty', { messageKey: 'documents.pages.required' });
+    throw new UserFacingError(`pages is empty for documentId "${documentId}"`, {
+      messageKey: 'documents.pages.required',
+    });
   }
   const storedPages = [];
   for (const page of pages) storedPages.push(await storeAttachment(transaction, page));

@@ -31,8 +31,9 @@ export function useRequestNotificationPermission() {
   return useMutation({
     mutationKey: PERMISSION_KEY,
     async mutationFn() {
-      if ((await notifier.permissionStatus()) === 'undetermined')
+      if ((await notifier.permissionStatus()) === 'undetermined') {
         await notifier.requestPermission();
+      }
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
   });

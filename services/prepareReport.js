@@ -1,4 +1,4 @@
-// `tools` is `{ files, images, pdfReader }`.
+// `dependencies` is `{ files, images, pdfReader }`.
 import { getFileKind, getOutputFormat } from '../domain/attachments/fileTypes';
 import { StorageFullError } from '../domain/errors';
 import { buildReport } from '../domain/reports/buildReport';
@@ -30,10 +30,10 @@ async function listAttachmentPages({ files, pdfReader }, attachment) {
   return pageSizes.map((_size, pageIndex) => ({ attachment, pageIndex }));
 }
 
-async function inspectDocument(tools, document) {
+async function inspectDocument(dependencies, document) {
   const pageLists = await Promise.all(
     listDocumentPages(document).map((attachment) =>
-      listAttachmentPages(tools, attachment).catch(skipUnreadableFile),
+      listAttachmentPages(dependencies, attachment).catch(skipUnreadableFile),
     ),
   );
   const pages = pageLists.filter(Boolean).flat();
@@ -45,31 +45,36 @@ async function inspectDocument(tools, document) {
   };
 }
 
-function encodeAtPrintSize(tools, uri, { attachment, size }) {
+function encodeAtPrintSize(dependencies, uri, { attachment, size }) {
   const format = size === 'page' ? getOutputFormat(attachment) : 'jpeg';
-  return encodeImageAsDataUri(tools, uri, {
+  return encodeImageAsDataUri(dependencies, uri, {
     ...IMAGE_LIMITS[size],
     format,
     quality: JPEG_QUALITY,
   });
 }
 
-async function encodeImage(tools, image) {
-  const { files, pdfReader } = tools;
+async function encodeImage(dependencies, image) {
+  const { files, pdfReader } = dependencies;
   const uri = await files.resolveUri(image.attachment.fileUri);
-  if (image.pageIndex === undefined) return encodeAtPrintSize(tools, uri, image);
+  if (image.pageIndex === undefined) return encodeAtPrintSize(dependencies, uri, image);
   const pageUri = await pdfReader.renderPage(uri, image.pageIndex, IMAGE_LIMITS.page.maxWidth);
-  return encodeAtPrintSize(tools, pageUri, image).finally(() => files.removeTemporaryFile(pageUri));
+  return encodeAtPrintSize(dependencies, pageUri, image).finally(() =>
+    files.removeTemporaryFile(pageUri),
+  );
 }
 
 // One image at a time, so that only one is ever decoded in memory.
-async function encodeImages(tools, images, { imageCache, signal, onProgress }) {
+async function encodeImages(dependencies, images, { imageCache, signal, onProgress }) {
   const imageUrls = {};
   for (const [index, image] of images.entries()) {
     const key = getImageKey(image);
     imageUrls[key] =
       imageCache.get(key) ??
-      (await runAbortable(() => encodeImage(tools, image).catch(skipUnreadableFile), signal));
+      (await runAbortable(
+        () => encodeImage(dependencies, image).catch(skipUnreadableFile),
+        signal,
+      ));
     imageCache.set(key, imageUrls[key]);
     onProgress((index + 1) / images.length);
   }
@@ -80,14 +85,14 @@ async function encodeImages(tools, images, { imageCache, signal, onProgress }) {
  * Builds a report and inlines its images at print size. Resolves to `{ report, imageUrls,
  * warnings }`. `imageCache` is a Map that keeps encoded images between calls.
  */
-export async function prepareReport(tools, { request, context, ...encodingOptions }) {
+export async function prepareReport(dependencies, { request, context, ...encodingOptions }) {
   const attachedDocuments = await Promise.all(
     listSelectedDocuments(request.dossier, request.options).map((document) =>
-      inspectDocument(tools, document),
+      inspectDocument(dependencies, document),
     ),
   );
   const report = buildReport({ ...request, attachedDocuments }, context);
-  const imageUrls = await encodeImages(tools, listImages(report), encodingOptions);
+  const imageUrls = await encodeImages(dependencies, listImages(report), encodingOptions);
   const hasUnreadableFiles =
     Object.values(imageUrls).includes(null) ||
     attachedDocuments.some((document) => document.hasUnreadableFiles);

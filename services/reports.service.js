@@ -37,7 +37,7 @@ export function useReportContext() {
 /** Prepares the report of `request`, and again whenever its `options` change. */
 export function usePreparedReport(request) {
   const { assets, files, images } = usePlatform();
-  const tools = { files, images, pdfReader: usePdfReader() };
+  const dependencies = { files, images, pdfReader: usePdfReader() };
   const context = useReportContext();
   const [imageCache] = useState(() => new Map());
   const [progress, setProgress] = useState(0);
@@ -45,7 +45,7 @@ export function usePreparedReport(request) {
   const { data, error, refetch } = useQuery({
     queryKey: ['preparedReport', useId(), request.options],
     queryFn: async ({ signal }) => ({
-      ...(await prepareReport(tools, {
+      ...(await prepareReport(dependencies, {
         request,
         context,
         imageCache,

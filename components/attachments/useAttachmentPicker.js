@@ -32,7 +32,7 @@ function useDraftTasks() {
 
 /**
  * Picks files as drafts that last until the screen unmounts. `purpose` is 'photo' or 'paper'.
- * Nothing rejects: on cancel or failure, picking resolves to [] and `rotate` to its argument.
+ * Nothing rejects: on cancel or failure, picking resolves to [] and `rotateAttachment` to its argument.
  * Pass `error` to PermissionNotice.
  */
 export function useAttachmentPicker({ purpose, bikeId }) {
@@ -58,10 +58,10 @@ export function useAttachmentPicker({ purpose, bikeId }) {
     return chosenSource ? pickFrom(chosenSource, { allowsMultiple }) : [];
   }
 
-  async function rotate(attachment) {
+  async function rotateAttachment(attachment) {
     const [draft] = await runTask(async () => [await createRotatedDraft(platform, attachment)]);
     return draft ?? attachment;
   }
 
-  return { pickFrom, requestAttachments, rotate, isBusy, error };
+  return { pickFrom, requestAttachments, rotateAttachment, isBusy, error };
 }

@@ -29,12 +29,13 @@ export function FieldMessage({ error, hint, helpText }) {
     );
   }
   if (hint) return <AlertLine icon="warning-outline" color="accent" message={hint} />;
-  if (helpText)
+  if (helpText) {
     return (
       <Text variant="caption" style={styles.helpText}>
         {helpText}
       </Text>
     );
+  }
   return null;
 }
 

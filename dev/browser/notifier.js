@@ -10,9 +10,8 @@ export function createBrowserNotifier(namespace) {
     readQueue().filter(({ id }) => id !== notificationId);
 
   function showDueNotifications() {
-    for (const { id, title, body } of readQueue().filter(
-      ({ fireAt }) => new Date(fireAt) <= new Date(),
-    )) {
+    const dueEntries = readQueue().filter(({ fireAt }) => new Date(fireAt) <= new Date());
+    for (const { id, title, body } of dueEntries) {
       writeQueue(listOtherEntries(id));
       new Notification(title, { body }).addEventListener('click', () => {
         window.focus();

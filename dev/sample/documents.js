@@ -19,7 +19,7 @@ const NORDRAD = {
   color: '#1B4F9C',
 };
 
-const listBills = ({ localize, layOutInvoice, layOutReceipt }) => ({
+const listInvoicesAndReceipts = ({ localize, layOutInvoice, layOutReceipt }) => ({
   'commuter-invoice': {
     bikeId: 'commuter',
     category: 'invoice',
@@ -248,7 +248,7 @@ const joinPageTexts = (pages) =>
 export async function seedDocuments({ transaction, localize, getDate }) {
   const context = { localize, getDate, ...createPageLayouts({ localize, getDate }) };
   const documentsById = {
-    ...listBills(context),
+    ...listInvoicesAndReceipts(context),
     ...listContracts(context),
     'commuter-manual': describeManual(context),
   };

@@ -47,8 +47,9 @@ function addRatios(totals) {
 function listChartYears(yearsWithCosts) {
   const lastYear = Math.max(...yearsWithCosts);
   const yearCount = Math.max(lastYear - Math.min(...yearsWithCosts) + 1, MIN_CHART_YEAR_COUNT);
-  if (yearCount > MAX_CHART_YEAR_COUNT)
+  if (yearCount > MAX_CHART_YEAR_COUNT) {
     return [...yearsWithCosts].sort((left, right) => left - right);
+  }
   return Array.from({ length: yearCount }, (_value, index) => lastYear - yearCount + 1 + index);
 }
 

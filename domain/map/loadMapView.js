@@ -12,7 +12,7 @@ const CLUSTER_SIZE_PX = 50;
 function listTileIndexes(startUnits, lengthUnits) {
   const firstIndex = Math.floor(startUnits / TILE_EXTENT);
   const lastIndex = Math.floor((startUnits + lengthUnits) / TILE_EXTENT);
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_empty, step) => firstIndex + step);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_value, step) => firstIndex + step);
 }
 
 /** Lists the tiles under a viewport centred on `center`, with their corners in pixels. */

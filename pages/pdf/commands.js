@@ -59,7 +59,7 @@ export const commands = {
 
   async listPageSizes() {
     const { numPages } = await loadingTask.promise;
-    const pages = Array.from({ length: numPages }, (_empty, pageIndex) => getPage(pageIndex));
+    const pages = Array.from({ length: numPages }, (_value, pageIndex) => getPage(pageIndex));
     return (await Promise.all(pages)).map(getPageSize);
   },
 

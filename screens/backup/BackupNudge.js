@@ -6,8 +6,8 @@ import { Card } from '../../components/display/Card';
 import { spacing } from '../../constants/theme';
 import {
   useExportBackup,
-  useIsBackupNudgeDue,
-  useResetBackupNudge,
+  useIsBackupPromptDue,
+  useResetBackupPrompt,
 } from '../../services/backup.service';
 import { BackupProgress } from './BackupProgress';
 import { useBackupConfirmations } from './useBackupConfirmations';
@@ -15,8 +15,8 @@ import { useBackupConfirmations } from './useBackupConfirmations';
 /** Suggests a backup once much has changed since the last one. Renders nothing until then. */
 export function BackupNudge() {
   const { t } = useTranslation();
-  const isDue = useIsBackupNudgeDue();
-  const resetNudge = useResetBackupNudge();
+  const isDue = useIsBackupPromptDue();
+  const resetPrompt = useResetBackupPrompt();
   const exportBackup = useExportBackup(useBackupConfirmations());
   if (!isDue) return null;
 
@@ -26,14 +26,14 @@ export function BackupNudge() {
         <View style={styles.action}>
           <MenuRow
             icon="archive-outline"
-            label={t('backup.nudge.title')}
-            description={t('backup.nudge.message')}
+            label={t('backup.prompt.title')}
+            description={t('backup.prompt.message')}
             accessory={null}
             isDisabled={exportBackup.isPending}
             onPress={exportBackup.mutate}
           />
         </View>
-        <IconButton icon="close" label={t('backup.nudge.dismiss')} onPress={resetNudge} />
+        <IconButton icon="close" label={t('backup.prompt.dismiss')} onPress={resetPrompt} />
       </View>
       <BackupProgress step={exportBackup.step} />
     </Card>

@@ -10,14 +10,14 @@ export function RecoveryDialog() {
   const [isDismissed, setIsDismissed] = useState(false);
   if (!hasRecovered || isDismissed) return null;
 
-  const dismiss = () => setIsDismissed(true);
+  const dismissDialog = () => setIsDismissed(true);
   return (
     <Dialog
       icon="warning-outline"
       title={t('common.recovery.title')}
       message={t('common.recovery.message')}
-      actions={[{ label: t('common.close'), onPress: dismiss }]}
-      onDismiss={dismiss}
+      actions={[{ label: t('common.close'), onPress: dismissDialog }]}
+      onDismiss={dismissDialog}
     />
   );
 }

@@ -15,8 +15,9 @@ export function NoteRow({ row: { label, value, type } }) {
   const openUrl = useOpenUrl();
   const link = LINKS_BY_TYPE[type];
   const url = link?.buildUrl(value);
-  if (!url)
+  if (!url) {
     return <DataRow label={label} value={value} isCopyable={COPYABLE_TYPES.includes(type)} />;
+  }
 
   const action = {
     icon: link.icon,

@@ -10,8 +10,9 @@ function openReminder(navigation, reminderId) {
   );
   // A push leaves another reminder's editor and its unsaved edits below the new screen.
   if (openIndex === -1) navigation.dispatch(StackActions.push('ReminderEditor', { reminderId }));
-  else if (openIndex < currentIndex)
+  else if (openIndex < currentIndex) {
     navigation.dispatch(StackActions.pop(currentIndex - openIndex));
+  }
 }
 
 /**

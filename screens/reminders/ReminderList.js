@@ -46,8 +46,9 @@ export function ReminderList({
   }
 
   function renderItem({ type, group, status }) {
-    if (type === 'heading')
+    if (type === 'heading') {
       return <SectionHeading>{t(`reminders.groups.${group}`)}</SectionHeading>;
+    }
     const { reminder } = status;
     return type === 'inactive' ? (
       <InactiveReminderCard reminder={reminder} onOpen={() => openReminder(reminder)} />

@@ -50,7 +50,7 @@ export function ReviewRow({ field, label, candidates, currentValues, choice, onC
   const { t } = useTranslation();
   const formatters = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-  const runnerUpLabel = t('scan.review.runnersUp', { count: candidates.length - 1 });
+  const alternativesLabel = t('scan.review.alternatives', { count: candidates.length - 1 });
 
   return (
     <View style={styles.row}>
@@ -69,12 +69,12 @@ export function ReviewRow({ field, label, candidates, currentValues, choice, onC
         </CheckboxRow>
         {candidates.length > 1 && (
           <Touchable
-            aria-label={`${label}: ${runnerUpLabel}`}
+            aria-label={`${label}: ${alternativesLabel}`}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.expander}
           >
-            <Text variant="secondary">{runnerUpLabel}</Text>
+            <Text variant="secondary">{alternativesLabel}</Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
           </Touchable>
         )}

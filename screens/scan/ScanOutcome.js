@@ -14,8 +14,9 @@ export function ScanOutcome({ session, currentValues, labels, findMoreSuggestion
   const host = session.cloudHost;
 
   if (status === 'idle') return null;
-  if (status === 'failed')
+  if (status === 'failed') {
     return <Notice tone="danger" message={t(problem.messageKey, problem.messageValues)} />;
+  }
   if (status === 'scanning') {
     return (
       <ProgressDialog

@@ -22,8 +22,9 @@ const OPERATIONS = {
   },
   baselineImport() {
     const { files: entries, ...records } = JSON.parse(fs.readFileSync(backupPath, 'utf8'));
-    for (const { name, base64 } of entries)
+    for (const { name, base64 } of entries) {
       fs.writeFileSync(join(directory, name), base64, 'base64');
+    }
     fs.writeFileSync(join(directory, 'records.json'), JSON.stringify(records));
   },
   baselineExport() {

@@ -17,6 +17,7 @@ export async function runExpo(projectDirectory, cliArguments) {
   });
   process.once('exit', () => expoProcess.kill());
   const [exitCode] = await once(expoProcess, 'exit');
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new Error(`"expo ${cliArguments.join(' ')}" exited with code ${exitCode}`);
+  }
 }

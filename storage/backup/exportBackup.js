@@ -12,14 +12,14 @@ const BASE64_GROWTH = 4 / 3;
 /** Returns the JSON of `fields` without its closing brace, so that more fields can follow. */
 const openJsonObject = (fields) => JSON.stringify(fields).slice(0, -1);
 
-async function writeAttachments(files, writer, attachments, advance) {
+async function writeAttachments(files, writer, attachments, advanceProgress) {
   for (const [index, { uri, ...entry }] of attachments.entries()) {
     const separator = index === 0 ? '' : ',';
     await writer.append(`${separator}\n${openJsonObject(entry)},"base64":"`, 'utf8');
     for (let offset = 0; offset < entry.size; offset += CHUNK_BYTES) {
       const bytes = await files.readBytes(uri, offset, CHUNK_BYTES);
       await writer.append(await files.convertBytesToText(bytes, 'base64'), 'utf8');
-      await advance(bytes.length);
+      await advanceProgress(bytes.length);
     }
     await writer.append('"}', 'utf8');
   }
@@ -46,8 +46,8 @@ export function exportBackup({ store, files }, { settings, fileName }, progressO
     const writer = await files.openTemporaryWriter(fileName);
     try {
       await writer.append(`${header},"files":[`, 'utf8');
-      const advance = trackProgress(attachmentBytes, progressOptions);
-      await writeAttachments(files, writer, attachments, advance);
+      const advanceProgress = trackProgress(attachmentBytes, progressOptions);
+      await writeAttachments(files, writer, attachments, advanceProgress);
       await writer.append(']}\n', 'utf8');
       return { uri: await writer.close(), missingFileCount };
     } catch (error) {

@@ -3,7 +3,7 @@ import { yieldToEventLoop } from '../../domain/yieldToEventLoop';
 const REPORT_INTERVAL_MS = 100;
 
 /**
- * Returns an async `advance(byteCount)`, which calls `onProgress(fraction)` at intervals and
+ * Returns an async `advanceProgress(byteCount)`, which calls `onProgress(fraction)` at intervals and
  * throws once `signal` aborts.
  */
 export function trackProgress(totalBytes, { onProgress, signal } = {}) {

@@ -32,8 +32,9 @@ export function assertLinksResolve(records) {
     const targetIds = collectIds(records[targetType]);
     records[type].forEach((record, index) => {
       const id = [record[field] ?? []].flat().find((linkedId) => !targetIds.has(linkedId));
-      if (id)
+      if (id) {
         throw new InvalidBackupError('brokenLink', { path: `${type}[${index}].${field}`, id });
+      }
     });
   }
 }

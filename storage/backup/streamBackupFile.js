@@ -52,7 +52,7 @@ function unescapeBase64(text) {
  */
 export async function streamBackupFile(files, uri, onContent, progressOptions) {
   const totalBytes = await files.getSize(uri);
-  const advance = trackProgress(totalBytes, progressOptions);
+  const advanceProgress = trackProgress(totalBytes, progressOptions);
   const scanner = createBackupScanner();
   let carriedBase64 = '';
 
@@ -61,16 +61,15 @@ export async function streamBackupFile(files, uri, onContent, progressOptions) {
     const bytes = offset + CHUNK_BYTES < totalBytes ? dropLastCharacter(chunkBytes) : chunkBytes;
     if (bytes.length === 0) throw new InvalidBackupError('incomplete');
 
-    for (const { contentIndex, text, isLast } of scanner.scanChunk(
-      await decodeUtf8(files, bytes),
-    )) {
+    const contentParts = scanner.scanChunk(await decodeUtf8(files, bytes));
+    for (const { contentIndex, text, isLast } of contentParts) {
       const base64 = carriedBase64 + unescapeBase64(text);
       const endIndex = base64.length - (isLast ? 0 : base64.length % BASE64_GROUP_LENGTH);
       carriedBase64 = base64.slice(endIndex);
       await onContent({ contentIndex, base64: base64.slice(0, endIndex), isLast });
     }
     offset += bytes.length;
-    await advance(bytes.length);
+    await advanceProgress(bytes.length);
   }
   return scanner.finishOutline();
 }

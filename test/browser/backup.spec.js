@@ -194,7 +194,7 @@ test('an export that was not saved does not count as a backup', async ({ app }) 
   await expect(app.getText('No backup yet')).toBeVisible();
 });
 
-test.describe('the nudge after twenty saves', () => {
+test.describe('the prompt after twenty saves', () => {
   test.beforeEach(async ({ app }) => {
     await app.open();
     await app.addBike({ name: 'Bike 1' });

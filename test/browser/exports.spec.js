@@ -44,8 +44,9 @@ test('the shared PDF follows the switches as they are now', async ({ app }) => {
   await openGarage(app, MARKED_GARAGE);
   await openExport(app, 'transfer');
   await app.tapRow('Optional contents');
-  for (const label of ['Key number', 'Seller', 'Key number'])
+  for (const label of ['Key number', 'Seller', 'Key number']) {
     await app.getByRole('switch', label).click();
+  }
   await app.tapButton('Show preview');
 
   expect(listMarkers((await exportPdf(app)).text)).toEqual(['seller', 'vendor']);
@@ -115,8 +116,9 @@ test('currency symbols and umlauts are set in the bundled font', async ({ app })
 
   const { text, content } = await exportKind(app, 'full');
 
-  for (const expectedText of ['€5.00', '£5.00', 'zł 5.00', 'Größe Łódź'])
+  for (const expectedText of ['€5.00', '£5.00', 'zł 5.00', 'Größe Łódź']) {
     expect(text).toContain(expectedText);
+  }
   expect(new Set(content.toString('latin1').match(/(?<=\/FontName \/\w+\+)\w+/g))).toEqual(
     new Set(['Inter']),
   );

@@ -50,7 +50,7 @@ export function buildGarage({ bike = {}, ...partialRecords } = {}) {
 }
 
 export const buildList = (length, buildItem) =>
-  Array.from({ length }, (_empty, index) => buildItem(index));
+  Array.from({ length }, (_value, index) => buildItem(index));
 
 /** Every private value starts with "PRIVATE-". */
 export const MARKED_GARAGE = buildGarage({

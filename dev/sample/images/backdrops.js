@@ -3,7 +3,7 @@ import { buildCirclePath } from './renderImage';
 const FULL_IMAGE_PATH = 'M0 0H320V240H0Z';
 
 const repeatPath = (count, buildPath) =>
-  Array.from({ length: count }, (_, index) => buildPath(index)).join('');
+  Array.from({ length: count }, (_value, index) => buildPath(index)).join('');
 
 export function drawStreet({ fillPath, strokePath, createGradient }) {
   fillPath(FULL_IMAGE_PATH, createGradient(0, 180, ['#1f5a68', '#3f8a92']));

@@ -14,7 +14,7 @@ const IMAGE_LAYOUTS = {
 };
 
 const splitIntoRows = (items, rowLength) =>
-  Array.from({ length: Math.ceil(items.length / rowLength) }, (_empty, rowIndex) =>
+  Array.from({ length: Math.ceil(items.length / rowLength) }, (_value, rowIndex) =>
     items.slice(rowIndex * rowLength, (rowIndex + 1) * rowLength),
   );
 

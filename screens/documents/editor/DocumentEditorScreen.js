@@ -125,8 +125,9 @@ export function DocumentEditorScreen({ route, navigation }) {
   const documents = useDocuments();
   const bikes = useBikes();
   const screenTitle = t(documentId ? 'documents.editor.editTitle' : 'documents.editor.newTitle');
-  if (!documents || !bikes || (documentId && !document))
+  if (!documents || !bikes || (documentId && !document)) {
     return <LoadingScreen title={screenTitle} />;
+  }
 
   const bike = bikes.find(({ id }) => id === (document?.bikeId ?? bikeId)) ?? bikes[0];
   const initialValues = {

@@ -34,8 +34,9 @@ function ScannedTextNotice({ documentId, edits }) {
   const { t } = useTranslation();
   const ocrText = resolveScannedText(edits);
   const removedStoredText = useScannedText(ocrText === null ? documentId : null);
-  if (ocrText)
+  if (ocrText) {
     return <Notice icon="search-outline" message={t('documents.hints.scannedTextKept')} />;
+  }
 
   const isFirstScanRemoved = edits.scan !== null && !documentId;
   if (!removedStoredText && !isFirstScanRemoved) return null;

@@ -34,7 +34,7 @@ export function usePageEditor(document, bikeId) {
   }
 
   async function rotateSelected() {
-    applyEdit(replacePage, selectedPage, await picker.rotate(selectedPage));
+    applyEdit(replacePage, selectedPage, await picker.rotateAttachment(selectedPage));
   }
 
   return {

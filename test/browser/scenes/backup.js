@@ -8,13 +8,13 @@ async function openSummary(app) {
 }
 
 export const backupScenes = {
-  async 'backup-nudge'(app) {
+  async 'backup-prompt'(app) {
     // A baseline far from the store's commit count stands for many saves.
     await app.page.addInitScript(() =>
       localStorage.setItem('headbadge-sample/backupNudgeBaseline', '1000'),
     );
     await app.openSample();
-    await app.getText(app.t('backup.nudge.title')).waitFor();
+    await app.getText(app.t('backup.prompt.title')).waitFor();
   },
   async 'backup-exported'(app) {
     await app.open();

@@ -15,8 +15,9 @@ export function doubleTextSize() {
     input.style.lineHeight = 'normal';
   }
   for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-    if (rule.style?.fontSize.endsWith('px'))
+    if (rule.style?.fontSize.endsWith('px')) {
       rule.style.fontSize = `${parseFloat(rule.style.fontSize) * 2}px`;
+    }
   }
 }
 
@@ -26,7 +27,7 @@ export function findLayoutProblems(labels) {
   const topLayer = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const listAncestors = (element) =>
     element ? [element, ...listAncestors(element.parentElement)] : [];
-  const scrolls = (element, overflowProperty) =>
+  const isScrollable = (element, overflowProperty) =>
     /auto|scroll/.test(getComputedStyle(element)[overflowProperty]);
   const hasOwnText = (element) =>
     [...element.childNodes].some(
@@ -36,7 +37,7 @@ export function findLayoutProblems(labels) {
   function isClippedOnAxis(element, overflowProperty, startEdge, endEdge) {
     const bounds = element.getBoundingClientRect();
     for (const ancestor of listAncestors(element.parentElement)) {
-      if (scrolls(ancestor, overflowProperty)) return false;
+      if (isScrollable(ancestor, overflowProperty)) return false;
       const limits = ancestor.getBoundingClientRect();
       const isOutside =
         bounds[startEdge] < limits[startEdge] - TOLERANCE_PX ||
@@ -62,7 +63,7 @@ export function findLayoutProblems(labels) {
   // Content may scroll under a bar or toast, so only texts in the same scroller can collide.
   function areOverlapping(first, second) {
     const findScroller = (element) =>
-      listAncestors(element).find((ancestor) => scrolls(ancestor, 'overflow'));
+      listAncestors(element).find((ancestor) => isScrollable(ancestor, 'overflow'));
     const [firstBounds, secondBounds] = [first, second].map((element) =>
       element.getBoundingClientRect(),
     );
