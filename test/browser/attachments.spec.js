@@ -1,7 +1,7 @@
 import { buildPdf } from '../support/buildPdf';
 import { buildJpeg, buildTransparentPng, inspectImage } from '../support/images';
 import { openEmptySection } from './scenes/openers';
-import { chooseFiles, toPdfFile } from './support/documents';
+import { chooseFiles, toPdfFile } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 import { listStoredFiles, readStoredFile } from './support/storedFiles';
 

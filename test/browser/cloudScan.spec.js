@@ -1,5 +1,5 @@
 import { buildPdf } from '../support/buildPdf';
-import { toPdfFile } from './support/documents';
+import { toPdfFile } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 import {
   CLOUD_HOST,

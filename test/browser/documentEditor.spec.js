@@ -1,6 +1,6 @@
 import { buildPdf } from '../support/buildPdf';
 import { buildJpeg, inspectImage } from '../support/images';
-import { addPages, applyScannedFrameNumber, chooseFiles, toPdfFile } from './support/documents';
+import { addPages, applyScannedFrameNumber, chooseFiles, toPdfFile } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 import { exportPdf } from './support/printedPdf';
 import { listStoredFiles } from './support/storedFiles';

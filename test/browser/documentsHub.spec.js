@@ -1,4 +1,4 @@
-import { searchDocuments } from './support/documents';
+import { searchDocuments } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 
 // A row's second line is its category and date.

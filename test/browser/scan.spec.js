@@ -1,6 +1,6 @@
 import { buildPdf } from '../support/buildPdf';
 import { drawPaperImage } from '../support/paperImages';
-import { searchDocuments, toPdfFile } from './support/documents';
+import { searchDocuments, toPdfFile } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 import {
   getReviewCheckbox,

@@ -1,6 +1,6 @@
 import { buildPdf } from '../support/buildPdf';
 import { openEmptySection, openSampleSection } from './scenes/openers';
-import { chooseFiles, toPdfFile } from './support/documents';
+import { chooseFiles, toPdfFile } from './support/documentSteps';
 import { expect, test } from './support/fixtures';
 import { addService, fillNewService, getOdometerTile, saveService } from './support/historySteps';
 import { getReviewCheckbox, waitForReview } from './support/scanSteps';

@@ -2,18 +2,18 @@ import '../support/mockPhoneLibraries';
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { PhoneApp } from '../../index';
-import { findText, WAIT_OPTIONS } from '../support/phoneSteps';
+import { clearDocumentDirectory, findText, WAIT_OPTIONS } from '../support/phoneSteps';
 
 const { disk } = Paths.document;
 const initialFreeBytes = disk.freeBytes;
 
-const tap = async (label) =>
+const tapLabel = async (label) =>
   fireEventAsync.press(await screen.findByLabelText(label, {}, WAIT_OPTIONS));
 
 async function submitNewBike(name) {
-  await tap('Add bike');
+  await tapLabel('Add bike');
   await fireEventAsync.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), name);
-  await tap('Save');
+  await tapLabel('Save');
 }
 
 async function addBikeAndQuit(name) {
@@ -29,7 +29,7 @@ function damageFiles(pathPattern) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  for (const path of disk.listChildPaths(disk.documentPath)) disk.deleteEntry(path);
+  clearDocumentDirectory();
   disk.freeBytes = initialFreeBytes;
   render(<PhoneApp />);
 });
@@ -57,7 +57,7 @@ test('a damaged file falls back to its last good copy and says so', async () => 
   damageFiles(/bikes-\d+\.json$/);
   render(<PhoneApp />);
   expect(await findText('Records recovered')).toBeOnTheScreen();
-  await tap('Close');
+  await tapLabel('Close');
 
   expect(await findText('Commuter')).toBeOnTheScreen();
 });
@@ -79,15 +79,15 @@ describe('with a store damaged beyond recovery', () => {
   });
 
   test('the owner can set the files aside and start again', async () => {
-    await tap('Start with an empty garage');
-    await tap('Set aside and start');
+    await tapLabel('Start with an empty garage');
+    await tapLabel('Set aside and start');
 
     expect(await findText('Add your first bike')).toBeOnTheScreen();
   });
 });
 
 test('without an endpoint, the cloud scan switch says why it is off', async () => {
-  await tap('Settings');
+  await tapLabel('Settings');
 
   expect(await findText(/no cloud scan service set up/)).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { createTestStore } from '../support/createTestStore';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
-async function openGarage() {
+async function createFilledStore() {
   const device = await createTestStore();
   await saveGarage(device, COMPLETE_GARAGE);
   const [invoice] = await device.store.getAll('documents');
@@ -20,7 +20,7 @@ async function openGarage() {
 }
 
 test('an edit keeps the scanned text and the service link', async () => {
-  const { store, saveInvoice } = await openGarage();
+  const { store, saveInvoice } = await createFilledStore();
   await saveInvoice({ values: { title: 'Renamed' } });
 
   expect(await store.getAll('scannedTexts')).toMatchObject([{ ocrText: 'Summe\n49,90 €' }]);
@@ -28,7 +28,7 @@ test('an edit keeps the scanned text and the service link', async () => {
 });
 
 test('the scanned text of a moved document outlives its former bike', async () => {
-  const { store, saveInvoice } = await openGarage();
+  const { store, saveInvoice } = await createFilledStore();
   await saveInvoice({ values: { bikeId: 'gravel' } });
   await store.runTransaction((transaction) => deleteBike(transaction, 'commuter'));
 
@@ -36,14 +36,14 @@ test('the scanned text of a moved document outlives its former bike', async () =
 });
 
 test('moving a document clears the service links of its former bike', async () => {
-  const { store, saveInvoice } = await openGarage();
+  const { store, saveInvoice } = await createFilledStore();
   await saveInvoice({ values: { bikeId: 'gravel' } });
 
   expect(await store.getAll('services')).toMatchObject([{ id: 'chain', documentId: null }]);
 });
 
 test('on a full disk, replacing the pages changes nothing and leaves no file', async () => {
-  const garage = await openGarage();
+  const garage = await createFilledStore();
   const uri = await garage.files.writeTemporaryFile('manual.pdf', 'x'.repeat(100), 'utf8');
   const expectedGarage = await readGarage(garage);
   garage.disk.freeBytes = 150;
@@ -56,7 +56,7 @@ test('on a full disk, replacing the pages changes nothing and leaves no file', a
 });
 
 test('deleting a document removes its scanned text and keeps its service entry unlinked', async () => {
-  const { store } = await openGarage();
+  const { store } = await createFilledStore();
   await store.runTransaction((transaction) => deleteDocument(transaction, 'invoice'));
 
   expect(await store.getAll('scannedTexts')).toEqual([]);

@@ -18,11 +18,15 @@ export async function tapButtons(...names) {
   }
 }
 
+export function clearDocumentDirectory() {
+  const { disk } = Paths.document;
+  for (const path of disk.listChildPaths(disk.documentPath)) disk.deleteEntry(path);
+}
+
 /** Starts the app, under fake timers, on a store that holds only `bikes`. */
 export async function launchWithBikes(bikes) {
   jest.useFakeTimers();
-  const { disk } = Paths.document;
-  for (const path of disk.listChildPaths(disk.documentPath)) disk.deleteEntry(path);
+  clearDocumentDirectory();
   const store = await openStore(createDeviceFiles());
   await store.runTransaction(async (transaction) => {
     for (const bike of bikes) await transaction.put('bikes', bike);

@@ -5,13 +5,10 @@ import {
   chooseFiles,
   searchDocuments,
   toPdfFile,
-} from '../support/documents';
-import { openEmptySection, openSampleSection } from './openers';
+} from '../support/documentSteps';
+import { openEmptySection, openSampleSection, openSampleTab } from './openers';
 
-async function openSampleHub(app) {
-  await app.openSample();
-  await app.openTab('DocumentsHub');
-}
+const openSampleHub = (app) => openSampleTab(app, 'DocumentsHub');
 
 async function searchSampleHub(app, query) {
   await openSampleHub(app);

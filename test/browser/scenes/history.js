@@ -1,4 +1,4 @@
-import { searchDocuments } from '../support/documents';
+import { searchDocuments } from '../support/documentSteps';
 import { addService, getOdometerTile } from '../support/historySteps';
 import { openEmptySection, openSampleBike, openSampleSection } from './openers';
 

@@ -21,3 +21,8 @@ export async function openEmptySection(app, routeName) {
   await openBareBike(app);
   await app.openSection(routeName);
 }
+
+export async function openSampleTab(app, routeName) {
+  await app.openSample();
+  await app.openTab(routeName);
+}

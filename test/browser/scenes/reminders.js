@@ -5,7 +5,7 @@ import {
   saveSampleChainService,
   stubNotificationApi,
 } from '../support/reminderSteps';
-import { openEmptySection, openSampleBike, openSampleSection } from './openers';
+import { openEmptySection, openSampleBike, openSampleSection, openSampleTab } from './openers';
 
 const buildInspection = (app) => ({
   title: app.t('common.serviceTypes.inspection'),
@@ -15,10 +15,7 @@ const buildInspection = (app) => ({
   repeatKm: '3000',
 });
 
-async function openSampleHub(app) {
-  await app.openSample();
-  await app.openTab('RemindersHub');
-}
+const openSampleHub = (app) => openSampleTab(app, 'RemindersHub');
 
 async function openSampleReminder(app) {
   await openSampleHub(app);

@@ -69,6 +69,13 @@ export class AppDriver {
     for (const [label, text] of Object.entries(textByLabel)) await this.getField(label).fill(text);
   }
 
+  /** Keys of `textByField` are translation keys under `<namespace>.fields`. */
+  async fillRecordFields(namespace, textByField) {
+    for (const [field, text] of Object.entries(textByField)) {
+      await this.getField(this.t(`${namespace}.fields.${field}`)).fill(text);
+    }
+  }
+
   tapSave() {
     return this.tapButton(this.t('common.save'));
   }
@@ -89,9 +96,7 @@ export class AppDriver {
   /** From the Garage to the new bike's detail screen. Keys of `textByField` are bike fields. */
   async addBike(textByField = { name: 'Commuter' }) {
     await this.tapButton(this.t('garage.addBike'));
-    for (const [field, text] of Object.entries(textByField)) {
-      await this.getField(this.t(`bike.fields.${field}`)).fill(text);
-    }
+    await this.fillRecordFields('bike', textByField);
     await this.tapSave();
     await this.getByRole('heading', textByField.name).waitFor();
   }

@@ -1,16 +1,8 @@
-// Keys of `textByField` are fields of a service entry.
-
-async function fillHistoryFields(app, textByField) {
-  for (const [field, text] of Object.entries(textByField)) {
-    await app.getField(app.t(`history.fields.${field}`)).fill(text);
-  }
-}
-
 /** From the service history. */
 export async function fillNewService(app, { type = 'inspection', ...textByField }) {
   await app.tapButton(app.t('history.add'));
   await app.selectOption(app.t(`common.serviceTypes.${type}`));
-  await fillHistoryFields(app, textByField);
+  await app.fillRecordFields('history', textByField);
 }
 
 /** From the service editor back to the history. */
@@ -31,7 +23,7 @@ export const getOdometerTile = (app) =>
 /** From Bike detail. */
 export async function addReading(app, textByField) {
   await getOdometerTile(app).click();
-  await fillHistoryFields(app, textByField);
+  await app.fillRecordFields('history', textByField);
   await app.tapSave();
   await getOdometerTile(app).waitFor();
 }

@@ -4,9 +4,7 @@ import { fillNewService } from './historySteps';
 /** From a list of reminders. Keys of `textByField` are reminder fields. */
 export async function fillNewReminder(app, textByField) {
   await app.tapButton(app.t('reminders.add'));
-  for (const [field, text] of Object.entries(textByField)) {
-    await app.getField(app.t(`reminders.fields.${field}`)).fill(text);
-  }
+  await app.fillRecordFields('reminders', textByField);
 }
 
 export async function addReminder(app, textByField) {

@@ -1,6 +1,6 @@
 import devConfig from '../../../dev/app.config';
 import { drawReceiptImage } from '../../support/paperImages';
-import { chooseFiles } from './documents';
+import { chooseFiles } from './documentSteps';
 
 const { cloudScanEndpoint } = devConfig.extra;
 

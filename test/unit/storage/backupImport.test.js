@@ -14,7 +14,7 @@ import {
   listBikeNames,
   readDirectory,
   restoreIntoNewApp,
-} from './storeHelpers';
+} from '../../support/storeSteps';
 
 const NOW = '2026-06-01T12:00:00.000Z';
 const LATER = '2026-06-02T12:00:00.000Z';

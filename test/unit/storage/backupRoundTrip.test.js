@@ -16,7 +16,7 @@ import {
   restartApp,
   restoreIntoNewApp,
   SETTINGS,
-} from './storeHelpers';
+} from '../../support/storeSteps';
 
 // Several chunks long, and rich in "/" and "+" as base64.
 const buildLargeContent = (path) =>

@@ -10,7 +10,7 @@ import {
   inspectContent,
   renameBike,
   restartApp,
-} from './storeHelpers';
+} from '../../support/storeSteps';
 
 const ADDITIONS = {
   bikes: [{ ...COMPLETE_GARAGE.bikes[1], id: 'cargo', coverPhotoId: 'box' }],

@@ -7,7 +7,7 @@ import { createNodeFiles } from '../../../scripts/backup/nodeFiles';
 import { runInScratchDirectory } from '../../../scripts/backup/runInScratchDirectory';
 import { openStore } from '../../../storage/recordStore';
 import { readGarage } from '../../support/completeGarage';
-import { restoreIntoNewApp } from './storeHelpers';
+import { restoreIntoNewApp } from '../../support/storeSteps';
 
 const FIXTURE_DIRECTORY = join(__dirname, '../../fixtures/format-1');
 

@@ -9,7 +9,7 @@ import {
   readDirectory,
   renameBike,
   restartApp,
-} from './storeHelpers';
+} from '../../support/storeSteps';
 
 const [coverPhoto, otherBikePhoto] = COMPLETE_GARAGE.photos;
 const newPhoto = { ...coverPhoto, id: 'new', fileUri: 'attachments/new.jpg' };

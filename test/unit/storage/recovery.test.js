@@ -7,7 +7,7 @@ import {
   readDirectory,
   renameBike,
   restartApp,
-} from './storeHelpers';
+} from '../../support/storeSteps';
 
 const DAMAGES = {
   deleted: (files, path) => files.remove(path),

@@ -1,9 +1,9 @@
-import { buildTimeline } from '../../../domain/timeline/buildTimeline';
-import { describeTimelineEntry } from '../../../domain/timeline/describeTimelineEntry';
-import { listTimelineItems } from '../../../domain/timeline/listTimelineItems';
-import { buildBike } from '../../support/buildBike';
-import { createLocalization } from '../../support/createLocalization';
-import { buildService } from '../../support/historyBuilders';
+import { buildTimeline } from '../../domain/timeline/buildTimeline';
+import { describeTimelineEntry } from '../../domain/timeline/describeTimelineEntry';
+import { listTimelineItems } from '../../domain/timeline/listTimelineItems';
+import { buildBike } from '../support/buildBike';
+import { createLocalization } from '../support/createLocalization';
+import { buildService } from '../support/historyBuilders';
 
 const NO_RECORDS = { bike: buildBike(), services: [], documents: [], incidents: [], reminders: [] };
 const RECORDS = {

@@ -1,6 +1,6 @@
-import { putWithOdometer } from '../../storage/odometer';
-import { completeReminder } from '../../storage/reminderCompletion';
-import { createFilledApp, exportText, importContent } from './storage/storeHelpers';
+import { putWithOdometer } from '../../../storage/odometer';
+import { completeReminder } from '../../../storage/reminderCompletion';
+import { createFilledApp, exportText, importContent } from '../../support/storeSteps';
 
 test('merging an earlier backup does not restore a reading that was entered again', async () => {
   const app = await createFilledApp();

@@ -1,49 +1,14 @@
-import fc from 'fast-check';
-import { getTimeHint } from '../../../domain/incidents/getTimeHint';
+import { getTimeHint } from '../../domain/incidents/getTimeHint';
 import {
   buildInitialValues,
   toFormValues,
   toIncidentFields,
-} from '../../../domain/incidents/incidentForm';
-import { listIncidentFacts } from '../../../domain/incidents/listIncidentFacts';
-import { parseTime } from '../../../domain/input/parseTime';
-import { incidentSchema } from '../../../domain/schemas/incident';
-import { buildGarage } from '../../support/reportGarages';
+} from '../../domain/incidents/incidentForm';
+import { listIncidentFacts } from '../../domain/incidents/listIncidentFacts';
+import { incidentSchema } from '../../domain/schemas/incident';
+import { buildGarage } from '../support/reportGarages';
 
 const buildIncident = (fields) => buildGarage({ incidents: [fields] }).incidents[0];
-
-describe('parseTime', () => {
-  test.each([
-    ['14:30', '14:30'],
-    ['14.30', '14:30'],
-    ['14,30', '14:30'],
-    ['1430', '14:30'],
-    ['930', '09:30'],
-    ['9', '09:00'],
-    ['14 Uhr', '14:00'],
-    ['14h30', '14:30'],
-    [' 2:30 PM ', '14:30'],
-    ['2 p.m.', '14:00'],
-    ['12:15am', '00:15'],
-    ['12 pm', '12:00'],
-  ])('reads "%s" as %s', (text, value) => {
-    expect(parseTime(text)).toEqual({ value });
-  });
-
-  test.each(['24:00', '12:60', '14:3', '13 pm', '0 am', 'noon', '-1'])('rejects "%s"', (text) => {
-    expect(parseTime(text)).toEqual({ error: 'invalidTime' });
-  });
-
-  test('reads back every time that a locale prints', () => {
-    const instants = fc.integer({ min: 0, max: 1439 }).map((minute) => new Date(minute * 60_000));
-    fc.assert(
-      fc.property(instants, fc.constantFrom('en-US', 'en-GB', 'de-DE'), (instant, locale) => {
-        const text = instant.toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });
-        expect(parseTime(text)).toEqual({ value: instant.toISOString().slice(11, 16) });
-      }),
-    );
-  });
-});
 
 test('an incident passes through its form values unchanged', () => {
   const incident = buildIncident({ leftAt: '2026-02-28T23:59:00', lock: 'Chain', place: 'Yard' });

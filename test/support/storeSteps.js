@@ -1,9 +1,9 @@
-import { exportBackup } from '../../../storage/backup/exportBackup';
-import { importBackup } from '../../../storage/backup/importBackup';
-import { inspectBackup } from '../../../storage/backup/inspectBackup';
-import { openStore } from '../../../storage/recordStore';
-import { COMPLETE_GARAGE, saveGarage } from '../../support/completeGarage';
-import { createTestStore } from '../../support/createTestStore';
+import { exportBackup } from '../../storage/backup/exportBackup';
+import { importBackup } from '../../storage/backup/importBackup';
+import { inspectBackup } from '../../storage/backup/inspectBackup';
+import { openStore } from '../../storage/recordStore';
+import { COMPLETE_GARAGE, saveGarage } from './completeGarage';
+import { createTestStore } from './createTestStore';
 
 export const SETTINGS = { language: 'de', currency: 'CHF', unit: 'mi', cloudOcrEnabled: false };
 
