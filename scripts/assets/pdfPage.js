@@ -1,7 +1,8 @@
 // Builds the pdf.js page as one HTML file, because a WebPage cannot load a second one.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { ROOT_DIRECTORY } from '../support/directories';
+import { bundleForWebView } from './support/bundleForWebView';
 import { writeGeneratedAsset } from './support/writeGeneratedAsset';
 
 const PDFJS_DIRECTORY = path.dirname(require.resolve('pdfjs-dist/package.json'));
@@ -20,18 +21,11 @@ const embedFile = (filePath, encoding) =>
   `<script type="text/plain" id="${path.basename(filePath)}">` +
   `${readFileSync(filePath, encoding)}</script>`;
 
-async function bundlePageScript() {
-  const { outputFiles } = await build({
-    entryPoints: [path.join(__dirname, '../../pages/pdf/index.js')],
-    target: ['safari16.4', 'chrome103'],
-    bundle: true,
-    minify: true,
-    write: false,
+const bundlePageScript = () =>
+  bundleForWebView(path.join(ROOT_DIRECTORY, 'pages/pdf/index.js'), {
     // pdf.js reads import.meta only to locate files, and this page passes it their bytes.
     logOverride: { 'empty-import-meta': 'silent' },
   });
-  return outputFiles[0].text;
-}
 
 export async function buildAsset() {
   const lines = [

@@ -1,7 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { ROOT_DIRECTORY } from '../../support/directories';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../assets/generated');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated');
 
 export function writeGeneratedAsset(relativePath, content) {
   const outputPath = path.join(OUTPUT_DIRECTORY, relativePath);
