@@ -32,8 +32,8 @@ function useDraftTasks() {
 
 /**
  * Picks files as drafts that last until the screen unmounts. `purpose` is 'photo' or 'paper'.
- * Nothing rejects: on cancel or failure, picking resolves to [] and `rotateAttachment` to its argument.
- * Pass `error` to PermissionNotice.
+ * Nothing rejects: on cancel or failure, picking resolves to [] and `rotateAttachment` to its
+ * argument. Pass `error` to PermissionNotice.
  */
 export function useAttachmentPicker({ purpose, bikeId }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { yieldToEventLoop } from '../../domain/yieldToEventLoop';
 const REPORT_INTERVAL_MS = 100;
 
 /**
- * Returns an async `advanceProgress(byteCount)`, which calls `onProgress(fraction)` at intervals and
- * throws once `signal` aborts.
+ * Returns an async `advanceProgress(byteCount)`, which calls `onProgress(fraction)` at intervals
+ * and throws once `signal` aborts.
  */
 export function trackProgress(totalBytes, { onProgress, signal } = {}) {
   let doneBytes = 0;

@@ -67,16 +67,26 @@ test('a double tap on Save makes one bike', async ({ app }) => {
   await expect(app.getRow('Commuter')).toHaveCount(1);
 });
 
-test('leaving with unsaved edits asks first', async ({ app }) => {
-  await app.tapButton('Add bike');
-  await app.fillFields({ Name: 'Commuter' });
-  await app.goBack();
-  await app.tapButton('Keep editing');
-  await expect(app.getField('Name')).toHaveValue('Commuter');
-  await app.goBack();
-  await app.tapButton('Discard');
+test.describe('leaving with unsaved edits', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.tapButton('Add bike');
+    await app.fillFields({ Name: 'Commuter' });
+    await app.goBack();
+  });
 
-  await expect(app.getText('Add your first bike')).toBeVisible();
+  test('keeps them after "Keep editing"', async ({ app }) => {
+    await app.tapButton('Keep editing');
+
+    await expect(app.getField('Name')).toHaveValue('Commuter');
+  });
+
+  test('drops them after "Discard", also at the second attempt', async ({ app }) => {
+    await app.tapButton('Keep editing');
+    await app.goBack();
+    await app.tapButton('Discard');
+
+    await expect(app.getText('Add your first bike')).toBeVisible();
+  });
 });
 
 test('further data and the owner’s own fields show on the bike', async ({ app }) => {

@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { buildSync } from 'esbuild';
+import { ROOT_DIRECTORY } from '../../scripts/support/directories';
 import { FILES_CONTRACT } from '../support/filesContract';
 
 const PAGE_SOURCE = `
@@ -11,7 +11,7 @@ const PAGE_SOURCE = `
 
 test("the browser's Files passes the Files contract", async ({ page }) => {
   const { outputFiles } = buildSync({
-    stdin: { contents: PAGE_SOURCE, resolveDir: path.join(__dirname, '../..') },
+    stdin: { contents: PAGE_SOURCE, resolveDir: ROOT_DIRECTORY },
     bundle: true,
     write: false,
   });

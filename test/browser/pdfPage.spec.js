@@ -4,10 +4,11 @@ import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { createPageConnection } from '../../context/pdfReader/createPageConnection';
 import { createPdfReader } from '../../context/pdfReader/createPdfReader';
+import { ROOT_DIRECTORY } from '../../scripts/support/directories';
 import { buildPdf } from '../support/buildPdf';
 import { openAsWebView } from '../support/openAsWebView';
 
-const PAGE_PATH = path.join(__dirname, '../../assets/generated/pdfPage.html');
+const PAGE_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/pdfPage.html');
 const PDF_URI = 'file:///document.pdf';
 
 // Each image is 16 by 16 pixels, black on the left half and white on the right.

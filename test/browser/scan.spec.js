@@ -28,7 +28,7 @@ test.describe('on a document', () => {
     await expect(app.getText('WK48273916')).toBeHidden();
   });
 
-  test('a runner-up can be applied instead of the first suggestion', async ({ app }) => {
+  test('an alternative can be applied instead of the first suggestion', async ({ app }) => {
     await openNewDocument(
       app,
       toPdfFile(

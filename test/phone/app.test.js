@@ -2,7 +2,7 @@ import '../support/mockPhoneLibraries';
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { PhoneApp } from '../../index';
-import { clearDocumentDirectory, findText, WAIT_OPTIONS } from '../support/phoneSteps';
+import { clearDocumentDirectory, fillField, findText, WAIT_OPTIONS } from '../support/phoneSteps';
 
 const { disk } = Paths.document;
 const initialFreeBytes = disk.freeBytes;
@@ -12,7 +12,7 @@ const tapLabel = async (label) =>
 
 async function submitNewBike(name) {
   await tapLabel('Add bike');
-  await fireEventAsync.changeText(await screen.findByLabelText('Name', {}, WAIT_OPTIONS), name);
+  await fillField('Name', name);
   await tapLabel('Save');
 }
 

@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { createDeviceAssets } from '../../device/assets';
 import { writeCacheFile } from '../support/fakeExpoFileSystem';
 
-jest.mock('expo-file-system', () => require('../support/fakeExpoFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../support/fakeExpoFileSystem'));
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 
 const ASSET_MODULE = 1;

@@ -1,13 +1,10 @@
 import '../support/mockPhoneLibraries';
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { PhoneApp } from '../../index';
-
-const WAIT_OPTIONS = { timeout: 60_000 };
+import { fillField, WAIT_OPTIONS } from '../support/phoneSteps';
 
 const findButton = (name) => screen.findByRole('button', { name }, WAIT_OPTIONS);
 const tapButton = async (name) => fireEventAsync.press(await findButton(name));
-const fillField = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label, {}, WAIT_OPTIONS), text);
 
 test('the phone entry charts a logged service', async () => {
   jest.useFakeTimers();

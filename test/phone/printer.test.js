@@ -3,7 +3,7 @@ import { createDeviceFiles } from '../../device/files';
 import { createDevicePrinter } from '../../device/printer';
 import { mountNewDisk, writeCacheFile } from '../support/fakeExpoFileSystem';
 
-jest.mock('expo-file-system', () => require('../support/fakeExpoFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('../support/fakeExpoFileSystem'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 const PRINT_JOB = {

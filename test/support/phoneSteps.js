@@ -1,5 +1,5 @@
 // Steps for tests that render the phone app. Import mockPhoneLibraries.js first.
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { createDeviceFiles } from '../../device/files';
 import { PhoneApp } from '../../index';
@@ -17,6 +17,9 @@ export async function tapButtons(...names) {
     fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
   }
 }
+
+export const fillField = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label, {}, WAIT_OPTIONS), text);
 
 export function clearDocumentDirectory() {
   const { disk } = Paths.document;

@@ -66,9 +66,9 @@ describe('recognize', () => {
   });
 
   test('orders suggestions by confidence', async () => {
-    const runnerUp = { ...AMOUNT, value: '207.40', confidence: 0.1 };
-    const engine = await createEngineWithReply(JSON.stringify([runnerUp, AMOUNT]));
-    expect(await engine.recognize(IMAGE_URI)).toMatchObject([AMOUNT, runnerUp]);
+    const alternative = { ...AMOUNT, value: '207.40', confidence: 0.1 };
+    const engine = await createEngineWithReply(JSON.stringify([alternative, AMOUNT]));
+    expect(await engine.recognize(IMAGE_URI)).toMatchObject([AMOUNT, alternative]);
   });
 
   test.each([

@@ -6,8 +6,9 @@ import { layOutLabels } from '../../../domain/map/layOutLabels';
 import { loadMapView, OPEN_SEA_TILE } from '../../../domain/map/loadMapView';
 import { renderMapPage } from '../../../domain/map/renderMapPage';
 import { translateCityNames } from '../../../domain/map/translateCityNames';
+import { ROOT_DIRECTORY } from '../../../scripts/support/directories';
 
-const TILE_DIRECTORY = path.join(__dirname, '../../../assets/generated/mapTiles');
+const TILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/generated/mapTiles');
 const SIZE = { width: 350, height: 300 };
 const MUNICH = { lat: 48.1374, lng: 11.5755 };
 const BERLIN = { lat: 52.52, lng: 13.405 };

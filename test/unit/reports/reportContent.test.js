@@ -1,4 +1,3 @@
-import { createFormatters } from '../../../domain/formatters';
 import { buildReport } from '../../../domain/reports/buildReport';
 import { renderPreviewHtml, renderPrintHtml } from '../../../domain/reports/html/renderReport';
 import { listImages } from '../../../domain/reports/reportImages';
@@ -8,12 +7,11 @@ import {
   listSelectedDocuments,
 } from '../../../domain/reports/reportOptions';
 import { selectTransferRecords } from '../../../domain/reports/selectTransferRecords';
-import { createI18n } from '../../../locales/createI18n';
+import { createLocalization } from '../../support/createLocalization';
 import { buildGarage, listMarkers, MARKED_GARAGE } from '../../support/reportGarages';
 
 const CONTEXT = {
-  t: createI18n('en').t,
-  formatters: createFormatters({ locale: 'en-GB', unit: 'km' }),
+  ...createLocalization(),
   language: 'en',
   region: 'GB',
   today: '2027-01-08',
