@@ -34,6 +34,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'prefer-const': 'error',
       'no-console': 'error',

@@ -39,7 +39,7 @@ export function StoreProvider({ children }) {
 
   useEffect(() => {
     if (!store) return undefined;
-    const timeout = setTimeout(store.removeLeftoverFiles, CLEANUP_DELAY_MS);
+    const timeout = setTimeout(store.removeStaleFiles, CLEANUP_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [store]);
 

@@ -3,14 +3,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getRecordsQueryKey, useStore } from '../context/StoreContext';
-import { groupBy, memoizeByIdentity } from '../domain/collections';
+import { groupBy, indexById, memoizeByIdentity } from '../domain/collections';
 
 const NO_RECORDS = [];
 
-const indexByBikeId = memoizeByIdentity((records) => groupBy(records, (record) => record.bikeId));
-const indexById = memoizeByIdentity(
-  (records) => new Map(records.map((record) => [record.id, record])),
-);
+const getBikeIndex = memoizeByIdentity((records) => groupBy(records, (record) => record.bikeId));
+const getIdIndex = memoizeByIdentity(indexById);
 
 export const createId = () => randomUUID();
 
@@ -28,14 +26,14 @@ export function useRecords(type, { enabled = true } = {}) {
 
 export function useBikeRecords(type, bikeId) {
   const records = useRecords(type);
-  return records && (indexByBikeId(records).get(bikeId) ?? NO_RECORDS);
+  return records && (getBikeIndex(records).get(bikeId) ?? NO_RECORDS);
 }
 
 /** Returns null if `id` is empty or matches no record. */
 export function useRecord(type, id) {
   const records = useRecords(type, { enabled: Boolean(id) });
   if (!id) return null;
-  return records && (indexById(records).get(id) ?? null);
+  return records && (getIdIndex(records).get(id) ?? null);
 }
 
 /** A mutation that runs `applyChange(transaction, variables)` as one all-or-nothing commit. */

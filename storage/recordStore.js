@@ -1,7 +1,7 @@
 import { assertParentsExist } from './parentLinks';
 import { ignoreFailure } from './storeErrors';
 import { openTables } from './tables';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../domain/taskQueue';
 import { createTransaction } from './transaction';
 import {
   listReferencedPaths,
@@ -43,7 +43,7 @@ export async function openStore(files) {
     }
   }
 
-  async function removeLeftoverFiles() {
+  async function removeStaleFiles() {
     await ignoreFailure(files.removeStaleTemporaryFiles());
     await ignoreFailure(enqueue(() => removeOrphanFiles(files, tables)));
   }
@@ -60,6 +60,6 @@ export async function openStore(files) {
     /** Runs `applyChanges(transaction)` after all earlier transactions, all or nothing. */
     runTransaction: (applyChanges) => enqueue(() => executeTransaction(applyChanges)),
     /** Removes orphan attachments and stale temporary files. Call it once, after start-up. */
-    removeLeftoverFiles,
+    removeStaleFiles,
   };
 }

@@ -10,7 +10,7 @@ import {
   writeGeneration,
 } from './generations';
 import { DamagedDataError, ignoreFailure } from './storeErrors';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../domain/taskQueue';
 
 /**
  * Opens the committed records: one lazily loaded, frozen array per type.

@@ -1,5 +1,5 @@
 import { getThumbnailPath, THUMBNAILS_DIRECTORY } from './paths';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../domain/taskQueue';
 
 const PENDING_PATH = `${THUMBNAILS_DIRECTORY}/pending`;
 

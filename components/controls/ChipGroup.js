@@ -1,8 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
+
+// A filter has a chip for each bike, so a scrolling row renders only those near the screen.
+const INITIAL_CHIP_COUNT = 8;
+const RENDERED_SCREEN_WIDTHS = 3;
 
 function Chip({ label, icon, isSelected, onPress }) {
   const color = isSelected ? 'onAccent' : 'accent';
@@ -26,43 +30,46 @@ function Chip({ label, icon, isSelected, onPress }) {
  * one row that scrolls to the screen's edges. `label` names the group for screen readers.
  */
 export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
-  const chips = (
+  const getKey = (option) => String(option.value);
+  const renderChip = (option) => (
+    <Chip
+      key={getKey(option)}
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  );
+
+  return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, !isScrollable && styles.wrappingGroup]}
+      style={isScrollable ? styles.scrollingGroup : styles.wrappingGroup}
     >
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+      {isScrollable ? (
+        <FlatList
+          horizontal
+          data={options}
+          renderItem={({ item }) => renderChip(item)}
+          keyExtractor={getKey}
+          initialNumToRender={INITIAL_CHIP_COUNT}
+          windowSize={RENDERED_SCREEN_WIDTHS}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollingContent}
         />
-      ))}
+      ) : (
+        options.map(renderChip)
+      )}
     </View>
-  );
-  if (!isScrollable) return chips;
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {chips}
-    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: spacing.sm },
-  wrappingGroup: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page },
-  scrollerContent: { paddingHorizontal: spacing.page },
+  wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  scrollingGroup: { marginHorizontal: -spacing.page },
+  scrollingContent: { gap: spacing.sm, paddingHorizontal: spacing.page },
   chip: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

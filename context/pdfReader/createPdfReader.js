@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from '../../constants/limits';
 import { UserFacingError } from '../../domain/errors';
-import { createTaskQueue } from '../../storage/taskQueue';
+import { createTaskQueue } from '../../domain/taskQueue';
 
 // Android holds a file about three times in its Java heap while encoding it as base64.
 const MAX_PDF_MEGABYTES = 30;

@@ -10,7 +10,7 @@ import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { radii, spacing } from '../../constants/theme';
 import { searchBikes } from '../../domain/bikes/bikeList';
 import { useBikes } from '../../services/bikes.service';
-import { BackupNudge } from '../backup/BackupNudge';
+import { BackupPrompt } from '../backup/BackupPrompt';
 import { BikeCard } from './BikeCard';
 
 const MIN_BIKE_COUNT_FOR_SEARCH = 4;
@@ -50,7 +50,7 @@ export function GarageScreen({ navigation }) {
       items={searchBikes(bikes, query)}
       renderItem={(bike) => <BikeCard bike={bike} />}
       empty={emptyState}
-      listProps={{ ListHeaderComponent: BackupNudge }}
+      listProps={{ ListHeaderComponent: BackupPrompt }}
     />
   );
 }

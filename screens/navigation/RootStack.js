@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import { RecoveryDialog } from '../errors/RecoveryDialog';
-import { PictureRecovery } from '../photos/PictureRecovery';
+import { ImageRecovery } from '../photos/ImageRecovery';
 import { NotificationSync } from '../reminders/NotificationSync';
 import { stackRoutes } from './stackRoutes';
 
@@ -34,7 +34,7 @@ export function RootStack() {
         ))}
       </Stack.Navigator>
       <RecoveryDialog />
-      <PictureRecovery />
+      <ImageRecovery />
       <NotificationSync />
     </NavigationContainer>
   );

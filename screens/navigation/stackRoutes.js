@@ -1,4 +1,3 @@
-import { backupRoutes } from '../backup/routes';
 import { checklistRoutes } from '../checklists/routes';
 import { documentRoutes } from '../documents/routes';
 import { exportRoutes } from '../exports/routes';
@@ -15,7 +14,6 @@ import { MainTabs } from './MainTabs';
 
 export const stackRoutes = {
   Tabs: MainTabs,
-  ...backupRoutes,
   ...checklistRoutes,
   ...documentRoutes,
   ...exportRoutes,

@@ -104,7 +104,7 @@ describe.each(Object.keys(SCENARIOS))('%s is all or nothing', (scenarioName) => 
 
     for (let faultIndex = 1; faultIndex <= faultlessRun.operationCount; faultIndex += 1) {
       const { app, error } = await runWithFault(scenarioName, faultIndex, FAULTS[faultName]);
-      await app.store.removeLeftoverFiles();
+      await app.store.removeStaleFiles();
       const garage = await readGarage(app);
       expect(garage).toEqual(error ? oldGarage : newGarage);
       expect(app.store.hasRecovered()).toBe(false);

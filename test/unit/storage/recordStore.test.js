@@ -145,18 +145,18 @@ describe('cleanup', () => {
     ]);
   });
 
-  test('removeLeftoverFiles removes an orphan attachment and nothing else', async () => {
+  test('removeStaleFiles removes an orphan attachment and nothing else', async () => {
     const storedFiles = readDirectory(app);
     await app.files.writeText('attachments/orphan.jpg', 'pixels');
-    await app.store.removeLeftoverFiles();
+    await app.store.removeStaleFiles();
     expect(readDirectory(app)).toEqual(storedFiles);
   });
 
-  test('removeLeftoverFiles spares the file of a running transaction', async () => {
+  test('removeStaleFiles spares the file of a running transaction', async () => {
     let sweep;
     await runTransaction(async (transaction) => {
       await transaction.addFile(await app.files.resolveUri(coverPhoto.fileUri), newPhoto.fileUri);
-      sweep = app.store.removeLeftoverFiles();
+      sweep = app.store.removeStaleFiles();
       await new Promise(setImmediate);
       await transaction.put('photos', newPhoto);
     });

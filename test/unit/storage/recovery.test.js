@@ -80,7 +80,7 @@ describe.each(['manifest-2.json', 'photos-2.json'])('both copies of the latest %
   });
 
   test('the attachment of the lost commit is never swept', async () => {
-    await (await restartApp(app)).store.removeLeftoverFiles();
+    await (await restartApp(app)).store.removeStaleFiles();
     expect(await app.files.exists(newPhoto.fileUri)).toBe(true);
   });
 });
@@ -110,7 +110,7 @@ describe('damage beyond recovery', () => {
 
   test('the sweep keeps the attachments of an unreadable table', async () => {
     await damageBothCopies(app, 'documents-1.json');
-    await (await restartApp(app)).store.removeLeftoverFiles();
+    await (await restartApp(app)).store.removeStaleFiles();
     expect(await app.files.listNames('attachments')).toHaveLength(4);
   });
 

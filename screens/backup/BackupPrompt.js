@@ -13,7 +13,7 @@ import { BackupProgress } from './BackupProgress';
 import { useBackupConfirmations } from './useBackupConfirmations';
 
 /** Suggests a backup once much has changed since the last one. Renders nothing until then. */
-export function BackupNudge() {
+export function BackupPrompt() {
   const { t } = useTranslation();
   const isDue = useIsBackupPromptDue();
   const resetPrompt = useResetBackupPrompt();

@@ -4,7 +4,7 @@ import { useRecoverImages } from '../../services/imageRecovery.service';
 import { showSuccessToast } from '../../services/toast.service';
 
 /** At launch, saves and opens an image that was taken while Android had ended the app. */
-export function PictureRecovery() {
+export function ImageRecovery() {
   const navigation = useNavigation();
   const { mutate: recoverImages } = useRecoverImages();
 
