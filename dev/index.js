@@ -3,11 +3,11 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
-import { createDeviceImages } from '../device/images';
 import { createDeviceLocation } from '../device/location';
 import { createDevicePickers } from '../device/pickers';
 import { createBrowserAssets } from './browser/assets';
 import { createBrowserFiles } from './browser/files';
+import { createBrowserImages } from './browser/images';
 import { createBrowserKeyValueStore } from './browser/keyValueStore';
 import { createBrowserNotifier } from './browser/notifier';
 import { createBrowserOcrEngine } from './browser/ocr/browserOcrEngine';
@@ -28,7 +28,7 @@ function createBrowserPlatform(namespace) {
     deviceOcr: createBrowserOcrEngine(),
     entitlements: createLocalEntitlements(),
     files,
-    images: createDeviceImages(),
+    images: createBrowserImages(),
     keyValueStore: createBrowserKeyValueStore(namespace),
     location: createDeviceLocation(),
     notifier: createBrowserNotifier(namespace),
@@ -46,7 +46,7 @@ async function startApp() {
   const platform = createBrowserPlatform(isSample ? `headbadge-sample${sampleName}` : 'headbadge');
   if (isSample) await seedSampleGarage(platform, sampleName);
 
-  // As on a phone, inactive tabs are taken out of the layout.
+  // As on a phone, inactive tabs are hidden.
   enableScreens();
   registerRootComponent(() => <App platform={platform} />);
 }

@@ -25,6 +25,12 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, a covered screen keeps its size. At zero size, a list renders every row. */
+      #root [style*='display: none']:not(:empty) {
+        display: flex !important;
+        content-visibility: hidden;
+        clip-path: inset(100%);
+      }
       /* With a mouse, the app keeps a phone's width. */
       @media (min-width: 600px) and (not (pointer: coarse)) {
         #root {
