@@ -2,6 +2,7 @@
 import dayjs from 'dayjs';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the local calendar date of `instant`, a Date or an ISO timestamp. */
 export const toCalendarDate = (instant) => dayjs(instant).format(CALENDAR_DATE_FORMAT);
@@ -21,9 +22,9 @@ export const addDays = (calendarDate, dayCount) =>
 export const addMonths = (calendarDate, monthCount) =>
   toCalendarDate(dayjs(calendarDate).add(monthCount, 'month'));
 
-/** Negative when `endDate` is before `startDate`. */
+/** Negative when `endDate` is earlier. Date.parse gives both dates one offset, so this is exact. */
 export const countDaysBetween = (startDate, endDate) =>
-  Math.round(dayjs(endDate).diff(startDate, 'day', true));
+  (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 
 /** Returns null if that day does not exist. `month` counts from 1. */
 export function buildCalendarDate(year, month, day) {

@@ -10,6 +10,7 @@ import { UserFacingError } from '../domain/errors';
 import { subscribeToClock } from './clock.service';
 import { reconcileNotifications } from './reconcileNotifications';
 import { useRecords } from './records.service';
+import { useIsStartupComplete } from './startup.service';
 
 const PERMISSION_KEY = ['notificationPermission'];
 
@@ -62,6 +63,7 @@ export function useNotificationReconciliation() {
   const bikes = useRecords('bikes');
   const permission = useNotificationPermission();
   const localHourAndOffset = useSyncExternalStore(subscribeToClock, getLocalHourAndOffset);
+  const isStartupComplete = useIsStartupComplete();
   usePermissionRefresh();
 
   const { mutate: reconcile } = useMutation({
@@ -76,6 +78,15 @@ export function useNotificationReconciliation() {
   });
 
   useEffect(() => {
-    if (reminders && bikes && permission) reconcile({ t, formatters });
-  }, [reconcile, reminders, bikes, permission, localHourAndOffset, t, formatters]);
+    if (isStartupComplete && reminders && permission) reconcile({ t, formatters });
+  }, [
+    reconcile,
+    isStartupComplete,
+    reminders,
+    bikes,
+    permission,
+    localHourAndOffset,
+    t,
+    formatters,
+  ]);
 }

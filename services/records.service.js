@@ -1,7 +1,8 @@
 // The hooks that every resource's service is built from. Read hooks return undefined until the
 // record type has loaded, and update after each commit.
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { getRecordsQueryKey, useStore } from '../context/StoreContext';
 import { groupBy, indexById, memoizeByIdentity } from '../domain/collections';
 
@@ -12,16 +13,23 @@ const getIdIndex = memoizeByIdentity(indexById);
 
 export const createId = () => randomUUID();
 
+const getRecordsQuery = (store, type) => ({
+  queryKey: getRecordsQueryKey(type),
+  queryFn: () => store.getAll(type),
+  gcTime: Infinity,
+});
+
 export function useRecords(type, { enabled = true } = {}) {
+  return useQuery({ ...getRecordsQuery(useStore(), type), enabled, throwOnError: true }).data;
+}
+
+/** Loads `types` without ever re-rendering the caller. */
+export function usePrefetchRecords(types, { enabled }) {
   const store = useStore();
-  const { data } = useQuery({
-    queryKey: getRecordsQueryKey(type),
-    queryFn: () => store.getAll(type),
-    enabled,
-    gcTime: Infinity,
-    throwOnError: true,
-  });
-  return data;
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (enabled) types.forEach((type) => queryClient.prefetchQuery(getRecordsQuery(store, type)));
+  }, [enabled, queryClient, store, types]);
 }
 
 export function useBikeRecords(type, bikeId) {

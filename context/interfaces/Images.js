@@ -5,6 +5,6 @@
  */
 export const Images = [
   // Never enlarges. Each limit is in pixels and optional.
-  'resize', // (uri, { maxWidth, maxHeight, maxShortSide, format, quality })
+  'resize', // (uri, { maxWidth, maxHeight, maxShortSide, maxPixelCount, format, quality })
   'rotate', // (uri, { format, quality }). Turns the image 90° clockwise.
 ];

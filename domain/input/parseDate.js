@@ -1,4 +1,5 @@
-import { buildCalendarDate, getToday, getYear, toLocalDate } from '../dates';
+import { buildCalendarDate, getToday, getYear } from '../dates';
+import { formatIntlDate } from '../intl';
 import { parseMonthName } from '../monthNames';
 import { foldText } from '../text';
 
@@ -7,7 +8,7 @@ const MAX_YEARS_AHEAD = 20;
 const NUMERIC_DATE = { day: '2-digit', month: '2-digit', year: 'numeric' };
 
 export const formatDateInput = (calendarDate, locale) =>
-  toLocalDate(calendarDate).toLocaleDateString(locale, NUMERIC_DATE);
+  formatIntlDate(calendarDate, locale, NUMERIC_DATE);
 
 export const isMonthFirstLocale = (locale) =>
   formatDateInput('2000-11-22', locale).startsWith('11');

@@ -1,14 +1,16 @@
+import { formatIntlNumber } from '../intl';
+
 // Each pattern captures the integer and fraction digits for one choice of decimal separator.
 const PATTERNS_BY_DECIMAL_SEPARATOR = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{3})+)(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d*))?$/,
 };
 
-export const getDecimalSeparator = (locale) => (1.5).toLocaleString(locale).charAt(1);
+export const getDecimalSeparator = (locale) => formatIntlNumber(1.5, locale).charAt(1);
 
 /** Formats `value` for a text field: the locale's decimal separator, without grouping. */
 export const formatDecimalInput = (value, locale, fractionOptions) =>
-  value.toLocaleString(locale, { useGrouping: false, ...fractionOptions });
+  formatIntlNumber(value, locale, { useGrouping: false, ...fractionOptions });
 
 function normalizePunctuation(text) {
   return text

@@ -6,6 +6,7 @@ import { RecoveryDialog } from '../errors/RecoveryDialog';
 import { ImageRecovery } from '../photos/ImageRecovery';
 import { NotificationSync } from '../reminders/NotificationSync';
 import { stackRoutes } from './stackRoutes';
+import { StartupPrefetch } from './StartupPrefetch';
 
 const Stack = createNativeStackNavigator();
 
@@ -36,6 +37,7 @@ export function RootStack() {
       <RecoveryDialog />
       <ImageRecovery />
       <NotificationSync />
+      <StartupPrefetch />
     </NavigationContainer>
   );
 }

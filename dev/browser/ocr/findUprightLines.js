@@ -1,4 +1,4 @@
-import { maxBy, sum } from '../../../domain/receipt/statistics';
+import { maxBy, sum } from '../../../domain/statistics';
 import { invert } from './image/filters';
 import { separateInk } from './image/ink';
 import { addLightLines } from './layout/addLightLines';

@@ -1,6 +1,6 @@
 import { groupBy } from '../../../domain/collections';
 import { mergeSuggestions } from '../../../domain/receipt/confidence';
-import { sum } from '../../../domain/receipt/statistics';
+import { sum } from '../../../domain/statistics';
 
 /**
  * Pools the suggestions from several readings of one picture. A value's confidence is its mean

@@ -1,4 +1,4 @@
-import { clamp, getMedian } from '../../../domain/receipt/statistics';
+import { clamp, getMedian } from '../../../domain/statistics';
 
 /**
  * Ways to draw and read a line. Each makes different mistakes, which lets a vote correct them. The

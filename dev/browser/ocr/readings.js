@@ -1,6 +1,6 @@
 // A reading is the list of words `{ text, confidence, start, end }` recognised in one line.
 import { groupBy } from '../../../domain/collections';
-import { maxBy, sum } from '../../../domain/receipt/statistics';
+import { maxBy, sum } from '../../../domain/statistics';
 
 // Words of different readings overlap a little even where they are neighbours.
 const MAX_NEIGHBOR_OVERLAP = 0.25;

@@ -1,4 +1,4 @@
-import { maxBy, sum } from '../../../domain/receipt/statistics';
+import { maxBy, sum } from '../../../domain/statistics';
 import { blur } from './image/filters';
 import { getPixelQuantiles, mapPixels } from './image/grayImage';
 import { extractRegion, locateInRegion } from './image/regions';

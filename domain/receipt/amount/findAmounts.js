@@ -2,7 +2,7 @@ import { groupBy } from '../../collections';
 import { sumWeights } from '../confidence';
 import { getEditDistance } from '../editDistance';
 import { getTextConfidence } from '../layout/rowLookup';
-import { getMedian, maxBy } from '../statistics';
+import { getMedian, maxBy } from '../../statistics';
 import { createArithmeticCheck } from './checkArithmetic';
 import { createCurrencyResolver } from './findCurrency';
 import { findFigures, isTotal } from './findFigures';

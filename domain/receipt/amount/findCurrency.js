@@ -1,6 +1,6 @@
 import { CURRENCY_CODES, CURRENCY_SYMBOLS } from '../../../constants/currencies';
 import { groupBy } from '../../collections';
-import { maxBy } from '../statistics';
+import { maxBy } from '../../statistics';
 
 const CURRENCIES_BY_MARK = groupBy(
   CURRENCY_CODES.flatMap((code) =>

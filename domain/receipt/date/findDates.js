@@ -3,7 +3,7 @@ import { addDays, getYear } from '../../dates';
 import { sumWeights } from '../confidence';
 import { classifyLabel, matchAny, normalizeLabel } from '../labels';
 import { findCellAbove, getTextConfidence } from '../layout/rowLookup';
-import { maxBy } from '../statistics';
+import { maxBy } from '../../statistics';
 import { findPrintedDates } from './findPrintedDates';
 import { inferDateOrder } from './inferDateOrder';
 

@@ -1,5 +1,5 @@
 import { estimateSlopes } from './estimateSlopes';
-import { getMean, getMedian } from '../statistics';
+import { getMean, getMedian } from '../../statistics';
 
 // Distances are in multiples of the text height.
 const ROW_TOLERANCE = 0.55;

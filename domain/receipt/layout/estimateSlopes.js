@@ -1,4 +1,4 @@
-import { clamp, getMean, getMedian, getQuantile, maxBy, sum } from '../statistics';
+import { clamp, getMean, getMedian, getQuantile, maxBy, sum } from '../../statistics';
 
 const MAX_SLOPE = 0.5;
 const SLOPE_STEP = 0.004;

@@ -1,5 +1,5 @@
 // A location is `{ row, start, end }`: a range of characters in one row.
-import { getMean, maxBy } from '../statistics';
+import { getMean, maxBy } from '../../statistics';
 
 // In multiples of the text height.
 const MAX_NEIGHBOR_DISTANCE = 3.2;

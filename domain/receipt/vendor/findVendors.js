@@ -6,7 +6,7 @@ import {
   getTextConfidence,
   listColumnCells,
 } from '../layout/rowLookup';
-import { clamp, getMedian, maxBy } from '../statistics';
+import { clamp, getMedian, maxBy } from '../../statistics';
 import { findNames, getNameKey } from './findNames';
 import {
   BOILERPLATE_PATTERN,

@@ -1,5 +1,5 @@
 // An ink image is 0 on bare paper, whatever the lighting, and higher the stronger the print is.
-import { clamp } from '../../../../domain/receipt/statistics';
+import { clamp } from '../../../../domain/statistics';
 import { expandBlocks, forEachBlockRow, summarizeBlocks } from './blocks';
 import { blur, dilate, erode } from './filters';
 import { findSurroundings } from './findSurroundings';
@@ -37,8 +37,9 @@ function findDarkInk(gray, { means }, blockSize) {
   const ink = measureDarkInk(gray, paper, ...getPixelQuantiles(paperBlocks, [WHITE_QUANTILE]));
   findSurroundings({ gray, paper, paperBlocks, blockSize }).data.forEach(
     (isOffPaper, blockIndex) => {
-      if (isOffPaper)
+      if (isOffPaper) {
         forEachBlockRow(ink, blockSize, blockIndex, (start, end) => ink.data.fill(0, start, end));
+      }
     },
   );
   return ink;

@@ -1,4 +1,4 @@
-import { getMedian, getQuantile, getWeightedMedian } from '../../../../domain/receipt/statistics';
+import { getMedian, getQuantile, getWeightedMedian } from '../../../../domain/statistics';
 
 // Distances are in multiples of the line's height.
 const MIN_LENGTH_FOR_OWN_SLOPE = 8;

@@ -1,4 +1,4 @@
-import { getMedian, maxBy } from '../../../../domain/receipt/statistics';
+import { getMedian, maxBy } from '../../../../domain/statistics';
 
 // Distances are in multiples of the chain's text height.
 const MAX_GAP = 2;

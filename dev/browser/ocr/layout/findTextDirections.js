@@ -1,5 +1,5 @@
 import { groupBy } from '../../../../domain/collections';
-import { getWeightedMedian, maxBy } from '../../../../domain/receipt/statistics';
+import { getWeightedMedian, maxBy } from '../../../../domain/statistics';
 import { isolateStrokes } from '../image/ink';
 import { locateInRegion } from '../image/regions';
 import { findComponents, measureComponent } from './findComponents';

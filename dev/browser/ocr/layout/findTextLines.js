@@ -1,4 +1,4 @@
-import { getQuantile, getWeightedMedian, sum } from '../../../../domain/receipt/statistics';
+import { getQuantile, getWeightedMedian, sum } from '../../../../domain/statistics';
 import { blur } from '../image/filters';
 import { isolateStrokes } from '../image/ink';
 import { extractRegion, locateInRegion } from '../image/regions';
