@@ -4,6 +4,7 @@ import { openStore } from '../../storage/recordStore';
 import { seedBikes } from './bikes';
 import { seedChecklists } from './checklists';
 import { seedDocuments } from './documents';
+import { GENERATED_BIKE_COUNTS, seedGeneratedGarage } from './generatedGarage';
 import { seedHistory } from './history';
 import { seedIncidents } from './incidents';
 import { seedNotes } from './notes';
@@ -25,7 +26,7 @@ const SEEDERS = [
 ];
 
 /** Fills the store of `platform` on the first visit, in the browser's language, dated from today. */
-export async function seedSampleGarage({ files, keyValueStore }) {
+export async function seedSampleGarage({ files, keyValueStore }, sampleName) {
   if (await keyValueStore.getItem(SEEDED_KEY)) return;
   const store = await openStore(files);
   await store.runTransaction(async (transaction) => {
@@ -38,7 +39,9 @@ export async function seedSampleGarage({ files, keyValueStore }) {
           .add(dayOffset * 24, 'hour')
           .toISOString(),
     };
-    for (const seedRecords of SEEDERS) await seedRecords(context);
+    const bikeCount = GENERATED_BIKE_COUNTS[sampleName];
+    if (bikeCount) await seedGeneratedGarage(context, bikeCount);
+    else for (const seedRecords of SEEDERS) await seedRecords(context);
   });
   await keyValueStore.setItem(SEEDED_KEY, 'true');
 }
