@@ -28,7 +28,7 @@ export const mergeSuggestions = (suggestions) =>
 
 /**
  * Turns candidates `{ value, score, line, textConfidence, currency? }` into suggestions, best
- * first. Scores are treated as log-odds, so a close rival lowers the winner's confidence.
+ * first. Scores are treated as log-odds, so a close second lowers the winner's confidence.
  */
 export function rankCandidates(field, candidates) {
   const ranked = keepTopDistinct(

@@ -36,7 +36,7 @@ async function renderPdfPage(pdf, pageNumber) {
   return context.getImageData(0, 0, width, height);
 }
 
-/** Runs the browser's recognition in Node. `scan` takes a Buffer that holds a picture or a PDF. */
+/** Runs the browser's recognition in Node. `scan` takes a Buffer that holds an image or a PDF. */
 export async function createFileScanner() {
   const [pdfjs, lineReader] = await Promise.all([
     import('pdfjs-dist/legacy/build/pdf.mjs'),

@@ -1,4 +1,4 @@
-// Prints one JSON line per picture or PDF. An unreadable file gets an `error`, and exit code 1.
+// Prints one JSON line per image or PDF. An unreadable file gets an `error`, and exit code 1.
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_ATTACHMENT_BYTES } from '../../constants/limits';

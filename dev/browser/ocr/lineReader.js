@@ -5,7 +5,7 @@ import { renderLine } from './renderLine';
 
 // The input height of each language's network. Any other height would be resampled again.
 const IMAGE_HEIGHTS = { deu: 48, eng: 36 };
-// German reads every line, and English only the doubtful ones.
+// German reads every line, and English only the uncertain ones.
 const WORKER_COUNTS = { deu: 2, eng: 1 };
 const OUTPUT_FORMATS = { text: false, tsv: true };
 const TSV_WORD_LEVEL = '5';

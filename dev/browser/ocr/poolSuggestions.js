@@ -3,7 +3,7 @@ import { mergeSuggestions } from '../../../domain/receipt/confidence';
 import { sum } from '../../../domain/statistics';
 
 /**
- * Pools the suggestions from several readings of one picture. A value's confidence is its mean
+ * Pools the suggestions from several readings of one image. A value's confidence is its mean
  * over all of them, so it is high only if they agree, and the reading that adds up counts most.
  */
 export function poolSuggestions(suggestionLists) {

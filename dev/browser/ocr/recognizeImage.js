@@ -5,7 +5,7 @@ import { convertToGray } from './image/grayImage';
 import { poolSuggestions } from './poolSuggestions';
 import { areInAgreement, voteOnReadings } from './readings';
 import { fitStylesToFont } from './readingStyles';
-import { selectDoubtfulLines } from './selectDoubtfulLines';
+import { selectUncertainLines } from './selectUncertainLines';
 
 // A name is best settled word by word. For these fields, syntax and arithmetic judge better.
 const POOLED_FIELDS = ['date', 'amount', 'frameNumber'];
@@ -53,10 +53,10 @@ export async function recognizeImage(pixels, { lineReader, today, prefersMonthFi
 
   let suggestions = extractFrom(({ words }) => words);
   for (let round = 0; round < REREADING_ROUND_COUNT; round++) {
-    const doubtfulLines = selectDoubtfulLines(transcripts, suggestions);
-    if (doubtfulLines.length === 0) break;
+    const uncertainLines = selectUncertainLines(transcripts, suggestions);
+    if (uncertainLines.length === 0) break;
     await Promise.all(
-      doubtfulLines.map((transcript) => rereadLine(transcript, styles, lineReader)),
+      uncertainLines.map((transcript) => rereadLine(transcript, styles, lineReader)),
     );
     suggestions = extractFrom(({ words }) => words);
   }

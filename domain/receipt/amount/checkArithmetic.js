@@ -3,7 +3,7 @@ import { isPlausibleTax, isTotal } from './findFigures';
 
 const MAX_ADJUSTMENT_COUNT = 4;
 const MAX_FIGURES_PER_ROLE = 12;
-const DWARFING_RATIO = 3;
+const MUCH_LARGER_RATIO = 3;
 const TAX_RATE_PATTERN = /(?:^|[^\d.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%/g;
 const ADJUSTMENT_SIGNS = {
   tax: [1, 0],
@@ -93,7 +93,7 @@ export function createArithmeticCheck(figures, text) {
   const payments = listCents(({ role }) => role === 'payment');
   const totals = listCents(isTotal);
   const sums = listCents(isSum);
-  const rivals = sums.length > 0 ? sums : listCents(({ role }) => !role);
+  const competitors = sums.length > 0 ? sums : listCents(({ role }) => !role);
   const taxRates = listTaxRates(text);
   const column = [...groupBy(figures, ({ row }) => row).values()].map(
     (group) => group[group.length - 1],
@@ -142,6 +142,8 @@ export function createArithmeticCheck(figures, text) {
         sums.includes(cents - change) ||
         (cents === Math.max(...payments) && cents % 100 === 0 && !sums.includes(cents)),
     ),
-    isDwarfed: rivals.filter((rival) => rival > DWARFING_RATIO * cents).length > rivals.length / 3,
+    isRelativelySmall:
+      competitors.filter((competitor) => competitor > MUCH_LARGER_RATIO * cents).length >
+      competitors.length / 3,
   });
 }

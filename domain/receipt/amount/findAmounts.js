@@ -41,7 +41,7 @@ const WEIGHTS = {
   isRemainder: -4.5,
   isNetOrTax: -2.5,
   isTendered: -3,
-  isDwarfed: -2,
+  isRelativelySmall: -2,
   lacksDecimals: -2.5,
   illegibility: -1.5,
 };

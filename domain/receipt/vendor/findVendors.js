@@ -154,7 +154,7 @@ function getTopDecay({ isFragment, illegibility, isBoilerplate }) {
   return isBoilerplate ? Math.sqrt(TOP_DECAY) : TOP_DECAY;
 }
 
-// Spellings of the winning name, such as a logo and the legal name, are no rivals to it.
+// Spellings of the winning name, such as a logo and the legal name, do not compete with it.
 function demoteVariants(candidates) {
   const best = maxBy(candidates, ({ score }) => score);
   return candidates.map((candidate) =>

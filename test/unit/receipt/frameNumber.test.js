@@ -36,7 +36,7 @@ describe('on an invoice', () => {
       'Fenwick Cycles\nGPS computer      199.00\nS/N: AB1234567890',
     ],
     ['a frame size', 'Rahmen 56 cm, Frame 2024'],
-    ['the article number of a picture frame', 'PHOTO FRAME 9555023304662'],
+    ['the article number of an image frame', 'PHOTO FRAME 9555023304662'],
     ['a serial number where no bicycle is sold', 'Monitor 27"\nSerial no. AB1234567890'],
   ])('ignores %s', (_title, text) => {
     expect(extractFrameNumber(text)).toBeUndefined();

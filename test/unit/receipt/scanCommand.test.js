@@ -57,7 +57,7 @@ async function buildFiles() {
     ]),
     'blank.jpg': await simulateCamera(await createPaper().jpeg().toBuffer(), 'test'),
     'one-pixel.png': await createPaper().resize(1, 1).png().toBuffer(),
-    'damaged.jpg': Buffer.from('not a picture'),
+    'damaged.jpg': Buffer.from('not an image'),
   };
 }
 
@@ -68,8 +68,9 @@ let resultsByFile;
 beforeAll(async () => {
   directory = mkdtempSync(path.join(tmpdir(), 'headbadge-scan-'));
   const files = await buildFiles();
-  for (const [name, bytes] of Object.entries(files))
+  for (const [name, bytes] of Object.entries(files)) {
     writeFileSync(path.join(directory, name), bytes);
+  }
   const { stdout, status } = spawnSync(
     process.execPath,
     [

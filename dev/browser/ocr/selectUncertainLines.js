@@ -28,22 +28,22 @@ const isUnsure = (field, suggestions) =>
 const isIllegibleText = ({ line, words }) =>
   line.width > 2 * line.height && getReadingConfidence(words) < ILLEGIBLE_CONFIDENCE;
 
-function listSourceLines(valueLines, [top, ...runnersUp]) {
+function listSourceLines(valueLines, [top, ...alternatives]) {
   if (!top) return [];
   // A value that differs in one digit is probably the same one, misread in either place.
-  const rivals = runnersUp.filter(
+  const competitors = alternatives.filter(
     ({ value, confidence }) =>
       confidence >= MIN_RIVAL_CONFIDENCE || getEditDistance(value, top.value) === 1,
   );
   const sourceLines = valueLines.filter(({ words }) =>
-    [top, ...rivals].some(({ line }) =>
+    [top, ...competitors].some(({ line }) =>
       line.includes(getReadingText(words).replace(/^\W+|\W+$/g, '')),
     ),
   );
   // Nothing else on the paper can confirm a frame number.
   const isSettled =
     top.confidence >= CERTAIN_SUGGESTION_CONFIDENCE &&
-    rivals.length === 0 &&
+    competitors.length === 0 &&
     top.field !== 'frameNumber';
   if (!isSettled) return sourceLines;
   const holdsValue = ({ text }) =>
@@ -66,7 +66,7 @@ function selectForField(field, transcripts, suggestions) {
 }
 
 /** Picks the lines that are worth reading again, given what has been extracted from them so far. */
-export function selectDoubtfulLines(transcripts, suggestions) {
+export function selectUncertainLines(transcripts, suggestions) {
   const linesReadOnce = transcripts.filter(({ readings }) => readings.length === 1);
   const selections = Object.keys(VALUE_PATTERNS).map((field) =>
     selectForField(field, linesReadOnce, suggestions),
