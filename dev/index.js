@@ -1,7 +1,6 @@
 // The browser entry: the same App, with stand-ins for what a browser lacks.
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createDeviceLocation } from '../device/location';
 import { createDevicePickers } from '../device/pickers';
@@ -46,8 +45,6 @@ async function startApp() {
   const platform = createBrowserPlatform(isSample ? `headbadge-sample${sampleName}` : 'headbadge');
   if (isSample) await seedSampleGarage(platform, sampleName);
 
-  // As on a phone, inactive tabs are hidden.
-  enableScreens();
   registerRootComponent(() => <App platform={platform} />);
 }
 

@@ -25,8 +25,10 @@
       * {
         scrollbar-width: none;
       }
-      /* As on a phone, a covered screen keeps its size. At zero size, a list renders every row. */
-      #root [style*='display: none']:not(:empty) {
+      /* As on a phone, covered screens and inactive tabs are hidden but keep their size. At zero
+         size, a list renders every row. Chromium re-evaluates these only if aria-hidden changes. */
+      [style*='display: none'][aria-hidden='true'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
         content-visibility: hidden;
         clip-path: inset(100%);

@@ -110,7 +110,7 @@ const listContracts = ({ localize, layOutLetter }) => ({
   'commuter-policy': {
     bikeId: 'commuter',
     category: 'insurance',
-    title: localize('Insurance policy', 'Police'),
+    title: localize('Insurance policy', 'Versicherungsschein'),
     amount: 119,
     ...layOutLetter({
       business: NORDRAD,

@@ -70,6 +70,15 @@ test('search finds a frame number typed with look-alike characters', async ({ ap
   await expect(app.getRow('Gravel')).toBeHidden();
 });
 
+test('a list under another screen does not render all its rows', async ({ app, page }) => {
+  await app.open('/?sample=usual');
+  await app.openTab('DocumentsHub');
+  await app.tapRow('Fahrradkette 1-1');
+  await app.waitUntilSettled();
+
+  expect(await page.getByText(/^Bike \d · /).count()).toBeLessThan(30);
+});
+
 test.describe('with a mouse on a wide window', () => {
   test.use({ viewport: { width: 1400, height: 900 }, hasTouch: false });
 
