@@ -26,12 +26,12 @@
         scrollbar-width: none;
       }
       /* As on a phone, covered screens and inactive tabs are hidden but keep their size. At zero
-         size, a list renders every row. Chromium re-evaluates these only if aria-hidden changes. */
+         size, a list renders every row. */
       [style*='display: none'][aria-hidden='true'],
       [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
-        content-visibility: hidden;
-        clip-path: inset(100%);
+        /* Not content-visibility: Chromium can fail to show the screen again. */
+        visibility: hidden;
       }
       /* With a mouse, the app keeps a phone's width. */
       @media (min-width: 600px) and (not (pointer: coarse)) {

@@ -125,7 +125,7 @@ export class AppDriver {
   async waitUntilSettled() {
     await this.page.waitForFunction(
       (loadingLabel) => {
-        const isShown = (element) => element.checkVisibility();
+        const isShown = (element) => element.checkVisibility({ visibilityProperty: true });
         const spinners = [...document.querySelectorAll(`[aria-label="${loadingLabel}"]`)];
         const isOnScreen = (image) =>
           isShown(image) && image.getBoundingClientRect().top < window.innerHeight;

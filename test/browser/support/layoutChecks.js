@@ -78,7 +78,9 @@ export function findLayoutProblems(labels) {
   }
 
   const texts = [...topLayer.querySelectorAll('div, h1, h2, h3')].filter(
-    (element) => hasOwnText(element) && element.checkVisibility({ opacityProperty: true }),
+    (element) =>
+      hasOwnText(element) &&
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
   );
   return texts.flatMap((element, index) => [
     ...(isClipped(element) ? [`clipped: ${element.textContent}`] : []),
