@@ -8,6 +8,8 @@ import { isMonthFirstLocale } from '../../domain/input/parseDate';
 import { ButtonRow } from '../controls/Button';
 import { Dialog } from '../overlays/Dialog';
 
+const SIX_WEEK_HEIGHT = 432;
+
 registerTranslation('en', en);
 registerTranslation('de', de);
 
@@ -41,5 +43,11 @@ export function CalendarDialog({ title, date, onChange, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 400, flexShrink: 1, overflow: 'hidden', marginHorizontal: -spacing.page },
+  calendar: {
+    height: SIX_WEEK_HEIGHT,
+    marginVertical: -spacing.md,
+    flexShrink: 1,
+    overflow: 'hidden',
+    marginHorizontal: -spacing.page,
+  },
 });

@@ -45,6 +45,17 @@ test('a date can be picked from the calendar', async ({ app }) => {
   await expect(app.getField('Purchase date')).toHaveValue('14/03/2024');
 });
 
+test('the calendar shows a sixth week on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tapButton('Add bike');
+  await app.fillFields({ 'Purchase date': '1 March 2026' });
+  await app.tapButton('Purchase date: open calendar');
+
+  await expect(page.getByTestId('react-native-paper-dates-day-2026-2-31')).toBeInViewport({
+    ratio: 0.9,
+  });
+});
+
 test('a look-alike frame number names the other bike', async ({ app }) => {
   await app.addBike({ name: 'Commuter', frameNumber: 'AB10345' });
   await app.goBack();

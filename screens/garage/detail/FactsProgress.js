@@ -45,12 +45,13 @@ export function FactsProgress({ bike }) {
   const facts = useDossierFacts(bike);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Holds its height while loading, so that the menu below does not jump.
-  if (!facts)
+  if (!facts) {
     return (
       <Card variant="plain" isFlush>
         <View style={styles.row} />
       </Card>
     );
+  }
 
   const recordedCount = facts.filter((fact) => fact.isRecorded).length;
   const nextFact = facts.find((fact) => !fact.isRecorded);
@@ -100,5 +101,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  nextStep: { flex: 1, minWidth: '60%' },
+  nextStep: { flex: 1, minWidth: '70%' },
 });
