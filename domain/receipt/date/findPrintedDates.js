@@ -91,8 +91,9 @@ function findRowDates(row) {
       const [start, end] = [match.index + before.length, match.index + matchedText.length];
       const readings = parse(...parts);
       const overlaps = dates.some((other) => other.start < end && other.end > start);
-      if (!overlaps && Object.values(readings).some(Boolean))
+      if (!overlaps && Object.values(readings).some(Boolean)) {
         dates.push({ row, start, end, isDamaged, ...readings });
+      }
     }
   }
   return dates.sort((left, right) => left.start - right.start);

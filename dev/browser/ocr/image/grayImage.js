@@ -23,8 +23,9 @@ export function getPixelQuantiles({ data }, fractions) {
   for (let index = 0; index < data.length; index++) histogram[data[index]]++;
   return fractions.map((fraction) => {
     let level = 0;
-    for (let count = histogram[0]; count < fraction * data.length; count += histogram[level])
+    for (let count = histogram[0]; count < fraction * data.length; count += histogram[level]) {
       level++;
+    }
     return level;
   });
 }
