@@ -123,6 +123,7 @@ export class AppDriver {
 
   /** Waits until fonts, images and spinners are done and the layout has stopped moving. */
   async waitUntilSettled() {
+    await this.page.evaluate(() => delete window.previousMarkup);
     await this.page.waitForFunction(
       (loadingLabel) => {
         const isShown = (element) => element.checkVisibility({ visibilityProperty: true });
